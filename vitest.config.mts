@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.ts'],
+    exclude: ['test/phone/**'],
+    setupFiles: ['test/support/setupProperties.ts'],
+    testTimeout: 120_000,
+  },
+});
