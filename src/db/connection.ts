@@ -1,0 +1,63 @@
+import { drizzle, type OPSQLiteDatabase } from 'drizzle-orm/op-sqlite';
+import type { DatabasePort, SqlClient } from '../ports/database';
+
+export type Database = Pick<
+  OPSQLiteDatabase,
+  | 'select'
+  | 'selectDistinct'
+  | 'insert'
+  | 'update'
+  | 'delete'
+  | 'run'
+  | 'all'
+  | 'get'
+  | 'values'
+  | 'with'
+  | '$with'
+  | '$count'
+>;
+
+export interface Connection {
+  client: SqlClient;
+  db: OPSQLiteDatabase;
+}
+
+// op-sqlite sets none of these, and only journal_mode persists in the file.
+const CONNECTION_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  // On iOS, a plain fsync does not flush the storage controller's cache.
+  'fullfsync = ON',
+  'foreign_keys = ON',
+  // Android has no writable default directory for SQLite's temporary files.
+  'temp_store = MEMORY',
+  'cache_size = -32000',
+];
+
+export async function readPragma(client: SqlClient, name: string) {
+  const { rawRows } = await client.executeRaw(`PRAGMA ${name}`);
+  return rawRows[0]?.[0];
+}
+
+async function configureClient(client: SqlClient): Promise<void> {
+  for (const pragma of CONNECTION_PRAGMAS) await client.execute(`PRAGMA ${pragma}`);
+  // SQLite ignores a pragma that it cannot apply.
+  const expectedValues = { journal_mode: 'wal', synchronous: 2, foreign_keys: 1 };
+  for (const [name, expected] of Object.entries(expectedValues)) {
+    if ((await readPragma(client, name)) !== expected) {
+      throw new Error(`PRAGMA ${name} was not applied: expected ${expected}`);
+    }
+  }
+}
+
+export async function openConnection(database: DatabasePort, path: string): Promise<Connection> {
+  const client = await database.openClient(path);
+  try {
+    await configureClient(client);
+  } catch (error) {
+    await client.close();
+    throw error;
+  }
+  // The driver is typed for a whole op-sqlite connection, but calls only execute and executeRaw.
+  return { client, db: drizzle(client as unknown as Parameters<typeof drizzle>[0]) };
+}
