@@ -1,0 +1,12 @@
+import { useEffect, useState } from 'react';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export function useDebouncedSearch(text: string): string {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}

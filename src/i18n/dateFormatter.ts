@@ -1,0 +1,69 @@
+import { toLocalDay, type Day } from '../values/day';
+import type { DateFormat } from '../values/enums';
+
+type ExplicitDateFormat = Exclude<DateFormat, 'system'>;
+
+/** Intl defaults to the Buddhist calendar for Thai and to the Solar Hijri calendar for Persian. */
+export function toGregorianTag(formatTag: string): string {
+  return `${formatTag}-u-ca-gregory`;
+}
+
+export function detectDateOrder(formatTag: string): ExplicitDateFormat {
+  const firstPart = new Intl.DateTimeFormat(toGregorianTag(formatTag))
+    .formatToParts(0)
+    .find((part) => ['year', 'month', 'day'].includes(part.type));
+  if (firstPart?.type === 'year') return 'YMD';
+  return firstPart?.type === 'month' ? 'MDY' : 'DMY';
+}
+
+function formatNumericDay(day: Day, dateFormat: ExplicitDateFormat): string {
+  const [year, month, dayOfMonth] = day.split('-');
+  switch (dateFormat) {
+    case 'DMY':
+      return `${dayOfMonth}/${month}/${year}`;
+    case 'MDY':
+      return `${month}/${dayOfMonth}/${year}`;
+    case 'YMD':
+      return `${year}/${month}/${dayOfMonth}`;
+  }
+}
+
+/** Lazy and memoized, because constructing and calling Intl.DateTimeFormat is slow on Hermes. */
+function createDayFormat(formatTag: string, options: Intl.DateTimeFormatOptions) {
+  const textByDay = new Map<Day, string>();
+  let intlFormat: Intl.DateTimeFormat | undefined;
+  return (day: Day): string => {
+    intlFormat ??= new Intl.DateTimeFormat(toGregorianTag(formatTag), {
+      ...options,
+      timeZone: 'UTC',
+    });
+    const text = textByDay.get(day) ?? intlFormat.format(Date.parse(day));
+    textByDay.set(day, text);
+    return text;
+  };
+}
+
+export function createDateFormatter(formatTag: string, dateFormat: DateFormat) {
+  const formatSystemDay = createDayFormat(formatTag, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+  });
+  const formatDay = (day: Day) =>
+    dateFormat === 'system' ? formatSystemDay(day) : formatNumericDay(day, dateFormat);
+
+  let timeFormat: Intl.DateTimeFormat | undefined;
+  const formatTimestamp = (isoTimestamp: string) => {
+    const instant = new Date(isoTimestamp);
+    timeFormat ??= new Intl.DateTimeFormat(formatTag, { hour: 'numeric', minute: '2-digit' });
+    return `${formatDay(toLocalDay(instant))} ${timeFormat.format(instant)}`;
+  };
+
+  return {
+    formatDay,
+    formatTimestamp,
+    formatMonth: createDayFormat(formatTag, { month: 'long', year: 'numeric' }),
+    formatShortMonth: createDayFormat(formatTag, { month: 'short' }),
+    formatDayAndMonth: createDayFormat(formatTag, { day: 'numeric', month: 'long' }),
+  };
+}

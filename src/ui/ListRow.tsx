@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppIcon, type IconName } from './AppIcon';
+import { Text } from './Text';
+import { layout, SPACING, useAppTheme } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  /** Shown at the end of the title line. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?: () => void;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  trailing,
+  isDestructive,
+  onPress,
+  children,
+  ...props
+}: ListRowProps) {
+  const { colors } = useAppTheme();
+  const content = (
+    <>
+      {icon && <AppIcon name={icon} color={isDestructive ? colors.error : colors.primary} />}
+      <View style={styles.body}>
+        <View style={layout.splitRow}>
+          <Text
+            variant="titleMedium"
+            tone={isDestructive ? 'error' : 'normal'}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {trailing}
+        </View>
+        {subtitle ? (
+          <Text variant="bodyMedium" tone="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+    </>
+  );
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+/** Joins the non-empty parts of a subtitle. */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  body: { flex: 1, gap: 2 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from './AppIcon';
+import { IconButton, type Action } from './Button';
+import { MenuDialog } from './dialogs/MenuDialog';
+import { Text } from './Text';
+import { SPACING } from './theme';
+
+export interface ScreenHeaderProps {
+  title: string;
+  actions?: (Action & { icon: IconName })[];
+  /** Listed behind the overflow button. */
+  menuActions?: Action[];
+  /** Replaces the back button with a close button. */
+  onClose?: () => void;
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  actions = [],
+  menuActions,
+  onClose,
+  onBack,
+}: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <View style={styles.header}>
+      {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
+      {onBack && !onClose && (
+        <IconButton icon="arrow-left" isDirectional label={t('common.back')} onPress={onBack} />
+      )}
+      <Text
+        role="heading"
+        variant="titleLarge"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.title, !onBack && !onClose && styles.leadingTitle]}
+      >
+        {title}
+      </Text>
+      {actions.map((action) => (
+        <IconButton key={action.label} {...action} />
+      ))}
+      {menuActions && (
+        <IconButton
+          icon="dots-vertical"
+          label={t('common.moreActions')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      )}
+      {menuActions && isMenuOpen && (
+        <MenuDialog title={title} actions={menuActions} onDismiss={() => setIsMenuOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  title: { flex: 1, fontWeight: '500', paddingHorizontal: SPACING.xs },
+  leadingTitle: { paddingHorizontal: SPACING.md },
+});

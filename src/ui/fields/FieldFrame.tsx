@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../Text';
+import { SPACING } from '../theme';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  children,
+}: FieldFrameProps & { children: ReactNode }) {
+  return (
+    <View style={styles.frame}>
+      <Text aria-hidden variant="labelLarge" tone={error ? 'error' : 'muted'}>
+        {label}
+      </Text>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="bodyMedium" tone="error">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="bodyMedium" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: SPACING.xs },
+});

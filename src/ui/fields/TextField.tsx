@@ -1,0 +1,53 @@
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { RADIUS, useAppTheme } from '../theme';
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+export type TextFieldProps<Form extends FieldValues> = FieldProps<Form, string> &
+  Pick<
+    TextInputProps,
+    | 'autoFocus'
+    | 'autoCapitalize'
+    | 'autoCorrect'
+    | 'inputMode'
+    | 'multiline'
+    | 'placeholder'
+    | 'selectTextOnFocus'
+    | 'style'
+  >;
+
+export function TextField<Form extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  style,
+  ...inputProps
+}: TextFieldProps<Form>) {
+  const { colors } = useAppTheme();
+  const { value, setValue, inputRef, error } = useField<Form, string>({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <TextInput
+        {...inputProps}
+        ref={inputRef}
+        mode="outlined"
+        aria-label={label}
+        autoComplete="off"
+        value={value}
+        onChangeText={setValue}
+        error={Boolean(error)}
+        outlineStyle={styles.outline}
+        contentStyle={inputProps.multiline && styles.multiline}
+        style={[{ backgroundColor: colors.surface }, style]}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: RADIUS.field },
+  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12 },
+});
