@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateActions } from '../../hooks/useCreateActions';
+import { usePeriodRange } from '../../hooks/usePeriodRange';
+import { useRead } from '../../hooks/useRead';
+import { getDashboard } from '../../ledger/reports/dashboard';
+import { ChipBar } from '../../ui/Chip';
+import { PeriodSelector } from '../../ui/PeriodSelector';
+import { ReadView } from '../../ui/ReadView';
+import { Screen } from '../../ui/Screen';
+import { ScrollContent } from '../../ui/ScrollContent';
+import type { Period } from '../../values/period';
+import { FirstStepCard } from './FirstStepCard';
+import { OpenWorkCard } from './OpenWorkCard';
+import { OutstandingCard } from './OutstandingCard';
+import { TotalCards } from './TotalCards';
+
+export function DashboardScreen() {
+  const { t } = useTranslation();
+  const { openNewEntry } = useCreateActions();
+  const [period, setPeriod] = useState<Period>({ kind: 'this_month' });
+  const result = useRead(getDashboard, usePeriodRange(period));
+  const quickAdd = { label: t('dashboard.quickAdd'), onPress: openNewEntry };
+
+  return (
+    <Screen title={t('tabs.Dashboard')} mainAction={result.data?.hasJobs ? quickAdd : undefined}>
+      <ChipBar>
+        <PeriodSelector period={period} onChange={setPeriod} />
+      </ChipBar>
+      <ReadView result={result}>
+        {(dashboard) => (
+          <ScrollContent>
+            {!dashboard.hasJobs && <FirstStepCard hasClients={dashboard.hasClients} />}
+            <OutstandingCard dashboard={dashboard} />
+            <TotalCards totals={dashboard.totals} period={period} />
+            <OpenWorkCard dashboard={dashboard} />
+          </ScrollContent>
+        )}
+      </ReadView>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+import { useLocalization } from '../../hooks/contexts';
+import type { Dashboard } from '../../ledger/reports/dashboard';
+import { useStackNavigation } from '../../navigation/routes';
+import { AmountText } from '../../ui/AmountText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { OPEN_JOB_STATUSES, type JobStatus } from '../../values/enums';
+
+export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashboard: Dashboard }) {
+  const { t, formatCount } = useLocalization();
+  const navigation = useStackNavigation();
+  const openEntries = () =>
+    navigation.navigate('Entries', { filter: { isOpenWork: true }, period: { kind: 'all_time' } });
+  const openJobs = (statuses: readonly JobStatus[]) =>
+    navigation.navigate('FilteredJobs', { filter: { statuses } });
+
+  return (
+    <Card label={t('totals.openWork')}>
+      <Touchable onPress={openEntries}>
+        <Text variant="labelLarge" tone="muted">
+          {t('totals.openWork')}
+        </Text>
+        <AmountText variant="titleLarge" amount={openWork.quoted} />
+        <Text variant="bodyMedium" tone="muted">
+          {t('dashboard.quotedForJobs', { count: openWork.jobCount })}
+        </Text>
+      </Touchable>
+      <View style={layout.wrapRow}>
+        {statusCounts
+          .filter(({ jobCount }) => jobCount > 0)
+          .map(({ status, jobCount }) => (
+            <Chip
+              key={status}
+              label={t('common.labelledValue', {
+                label: t(`jobStatus.${status}`),
+                value: formatCount(jobCount),
+              })}
+              onPress={() => openJobs([status])}
+            />
+          ))}
+      </View>
+      <Button
+        mode="tonal"
+        label={t('dashboard.showOpenJobs')}
+        onPress={() => openJobs(OPEN_JOB_STATUSES)}
+      />
+    </Card>
+  );
+}

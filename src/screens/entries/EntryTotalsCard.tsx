@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HeadlineAmount } from '../../ui/AmountText';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { AmountRow } from '../../ui/ValueRow';
+import { ENTRY_TYPES, type EntryType } from '../../values/enums';
+import { calculateBalance, calculateCosts, type Totals } from '../../values/totals';
+
+/** Returns the one figure that entries of `types` add up to, or null if they have no common sum. */
+function getHeadline(types: EntryType[], totals: Totals) {
+  const [firstType] = types;
+  if (firstType && types.length === 1) return { name: firstType, amount: totals[firstType] };
+  if (types.length !== 2) return null;
+  if (types.includes('income') && types.includes('payment')) {
+    return { name: 'incomeMinusPayments', amount: calculateBalance(totals) } as const;
+  }
+  if (types.includes('expense') && types.includes('material')) {
+    return { name: 'costs', amount: calculateCosts(totals) } as const;
+  }
+  return null;
+}
+
+export function EntryTotalsCard({
+  types,
+  totals,
+}: {
+  types: readonly EntryType[];
+  totals: Totals;
+}) {
+  const { t } = useTranslation();
+  const listedTypes = ENTRY_TYPES.filter((type) => types.length === 0 || types.includes(type));
+  const headline = getHeadline(listedTypes, totals);
+  return (
+    <Card label={t('totals.title')}>
+      {headline && (
+        <View accessible>
+          <Text variant="labelLarge" tone="muted">
+            {t(`totals.${headline.name}`)}
+          </Text>
+          <HeadlineAmount amount={headline.amount} />
+        </View>
+      )}
+      {listedTypes.length > 1 &&
+        listedTypes.map((type) => (
+          <AmountRow key={type} label={t(`totals.${type}`)} amount={totals[type]} />
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import { useLocalization } from '../../hooks/contexts';
+import type { EntryListItem } from '../../ledger/entries/list';
+import { useStackNavigation } from '../../navigation/routes';
+import { AmountText } from '../../ui/AmountText';
+import type { IconName } from '../../ui/AppIcon';
+import { joinDetails, ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import type { EntryType } from '../../values/enums';
+
+export const ENTRY_ICONS: Record<EntryType, IconName> = {
+  income: 'file-document-outline',
+  payment: 'cash-check',
+  expense: 'wallet-outline',
+  material: 'package-variant-closed',
+};
+
+export function EntryRow({ entry, showsJob }: { entry: EntryListItem; showsJob?: boolean }) {
+  const { t, formatDay, formatMoney, formatQuantity } = useLocalization();
+  const navigation = useStackNavigation();
+  const { type, quantityMilli, unitCostMinor } = entry;
+
+  const typeName = t(`entryType.${type}`);
+  const title = entry.description ?? entry.category ?? typeName;
+  const pricing =
+    quantityMilli !== null &&
+    unitCostMinor !== null &&
+    t(type === 'material' ? 'entries.quantityTimesCost' : 'entries.hoursTimesRate', {
+      quantity: formatQuantity(quantityMilli),
+      price: formatMoney(unitCostMinor),
+    });
+
+  return (
+    <ListRow
+      icon={ENTRY_ICONS[type]}
+      title={title}
+      trailing={<AmountText amount={entry.signedMinor} />}
+      subtitle={joinDetails([
+        formatDay(entry.date),
+        title !== typeName && typeName,
+        entry.isRefund && t('entries.refund'),
+        pricing,
+        entry.reference,
+        entry.hasReceipt && t('entries.receipt'),
+      ])}
+      onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
+    >
+      {showsJob && (
+        <Text variant="bodyMedium" tone="muted">
+          {joinDetails([entry.jobTitle, entry.clientName])}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
