@@ -1,0 +1,29 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../src/app/App';
+import { DevPanel } from './DevPanel';
+import { createBrowserPorts } from './ports';
+import { runPendingStartupAction } from './startupActions';
+
+function createRootById(elementId: string) {
+  const element = document.getElementById(elementId);
+  if (!element) throw new Error(`Missing element: id=${elementId}`);
+  return createRoot(element);
+}
+
+const LOCK_NAME = 'ledger';
+const appRoot = createRootById('app');
+
+async function startPreview(): Promise<never> {
+  const ports = await createBrowserPorts();
+  const actionError = await runPendingStartupAction(ports);
+  appRoot.render(<App ports={ports} />);
+  createRootById('panel').render(<DevPanel actionError={actionError} />);
+  // The lock is held for as long as this promise is pending, which is until the tab closes.
+  return new Promise(() => {});
+}
+
+const { held = [] } = await navigator.locks.query();
+if (held.some((lock) => lock.name === LOCK_NAME)) {
+  appRoot.render(<p>The ledger is open in another tab. Close that tab to continue here.</p>);
+}
+void navigator.locks.request(LOCK_NAME, startPreview);

@@ -1,0 +1,63 @@
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+  font-family: system-ui, sans-serif;
+}
+body {
+  margin: 0;
+  height: 100dvh;
+  display: flex;
+  overflow: hidden;
+}
+#app {
+  flex: 1;
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+#app > p {
+  margin: auto;
+  padding: 24px;
+  text-align: center;
+}
+#app input,
+#app textarea {
+  outline: none;
+}
+#panel {
+  display: none;
+}
+
+@media (min-width: 900px) {
+  body {
+    align-items: center;
+    justify-content: center;
+    gap: 32px;
+    background: light-dark(#dde4e1, #242d2b);
+  }
+  #app {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100dvh - 40px);
+    border: 10px solid #111;
+    border-radius: 36px;
+  }
+  #panel {
+    display: grid;
+    gap: 12px;
+    width: 240px;
+  }
+  #panel h2,
+  #panel p {
+    margin: 0;
+  }
+  #panel button,
+  #panel select {
+    padding: 8px;
+    font: inherit;
+  }
+}

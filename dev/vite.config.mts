@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vite';
+
+// Libraries ship their react-native-web variants under these extensions.
+const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+// React Native libraries publish JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+const serverOptions = {
+  host: '127.0.0.1',
+  port: Number(process.env.PORT ?? 5173),
+  // The ledger is stored per origin, so falling back to another port would show an empty one.
+  strictPort: true,
+  // SQLite's OPFS driver needs SharedArrayBuffer, which needs cross-origin isolation.
+  headers: {
+    'Cross-Origin-Opener-Policy': 'same-origin',
+    'Cross-Origin-Embedder-Policy': 'require-corp',
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: fileURLToPath(new URL('browser', import.meta.url)),
+  define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: {
+    exclude: ['@sqlite.org/sqlite-wasm'],
+    rolldownOptions: { resolve: { extensions }, moduleTypes },
+  },
+  worker: { format: 'es' },
+  server: serverOptions,
+  preview: serverOptions,
+  build: {
+    outDir: '../../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 3000,
+    rolldownOptions: { moduleTypes },
+  },
+}));
