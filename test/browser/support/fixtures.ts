@@ -1,0 +1,25 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { TEST_TODAY } from '../../support/nodePorts';
+import { AppDriver } from './AppDriver';
+
+export { expect };
+
+/** A test that uses `app` fails on a console error or a request to another origin. */
+export const test = baseTest.extend({
+  app: async ({ page, context, baseURL }, runTest) => {
+    const problems = [];
+    page.on('pageerror', (error) => problems.push(String(error)));
+    page.on('console', (message) => {
+      if (message.type() === 'error') problems.push(message.text());
+    });
+    context.on('request', (request) => {
+      const url = new URL(request.url());
+      if (url.protocol !== 'data:' && url.origin !== baseURL) problems.push(`Request to ${url}`);
+    });
+    await page.clock.setSystemTime(`${TEST_TODAY}T15:00:00Z`);
+
+    await runTest(new AppDriver(page));
+
+    expect(problems).toEqual([]);
+  },
+});
