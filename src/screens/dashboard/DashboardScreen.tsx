@@ -4,6 +4,7 @@ import { useCreateActions } from '../../hooks/useCreateActions';
 import { usePeriodRange } from '../../hooks/usePeriodRange';
 import { useRead } from '../../hooks/useRead';
 import { getDashboard } from '../../ledger/reports/dashboard';
+import { useStackNavigation } from '../../navigation/routes';
 import { ChipBar } from '../../ui/Chip';
 import { PeriodSelector } from '../../ui/PeriodSelector';
 import { ReadView } from '../../ui/ReadView';
@@ -17,13 +18,29 @@ import { TotalCards } from './TotalCards';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { openNewEntry } = useCreateActions();
   const [period, setPeriod] = useState<Period>({ kind: 'this_month' });
   const result = useRead(getDashboard, usePeriodRange(period));
   const quickAdd = { label: t('dashboard.quickAdd'), onPress: openNewEntry };
 
   return (
-    <Screen title={t('tabs.Dashboard')} mainAction={result.data?.hasJobs ? quickAdd : undefined}>
+    <Screen
+      title={t('tabs.Dashboard')}
+      actions={[
+        {
+          icon: 'share-variant-outline',
+          label: t('common.shareSummary'),
+          onPress: () => navigation.navigate('PeriodSummary', { period }),
+        },
+        {
+          icon: 'file-export-outline',
+          label: t('dashboard.export'),
+          onPress: () => navigation.navigate('Export', { period }),
+        },
+      ]}
+      mainAction={result.data?.hasJobs ? quickAdd : undefined}
+    >
       <ChipBar>
         <PeriodSelector period={period} onChange={setPeriod} />
       </ChipBar>

@@ -2,6 +2,7 @@ import { useLocalization } from '../../hooks/contexts';
 import type { Dashboard } from '../../ledger/reports/dashboard';
 import { useStackNavigation } from '../../navigation/routes';
 import { HeadlineAmount } from '../../ui/AmountText';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
@@ -40,6 +41,11 @@ export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
           <AmountRow label={t('totals.paidInAdvance')} amount={paidInAdvance} />
         </>
       )}
+      <Button
+        mode="tonal"
+        label={t('whoOwes.title')}
+        onPress={() => navigation.navigate('WhoOwes', { asOf })}
+      />
     </Card>
   );
 }
