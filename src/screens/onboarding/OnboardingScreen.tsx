@@ -3,6 +3,7 @@ import { useLocalization, usePorts, useSettings, useToday } from '../../hooks/co
 import { useWrite } from '../../hooks/useWrite';
 import { createDateFormatter, detectDateOrder } from '../../i18n/dateFormatter';
 import { completeOnboarding } from '../../ledger/settings/commands';
+import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { OptionDialog } from '../../ui/dialogs/OptionDialog';
@@ -16,6 +17,7 @@ import { CurrencyPicker } from '../settings/CurrencyPicker';
 
 export function OnboardingScreen() {
   const { t, locale } = useLocalization();
+  const navigation = useStackNavigation();
   const { device } = usePorts();
   const settings = useSettings();
   const today = useToday();
@@ -37,11 +39,17 @@ export function OnboardingScreen() {
     <Screen
       title={t('onboarding.title')}
       footer={
-        <Button
-          mode="filled"
-          label={t('onboarding.start')}
-          onPress={() => void saveSettings({ currencyCode, dateFormat })}
-        />
+        <>
+          <Button
+            mode="filled"
+            label={t('onboarding.start')}
+            onPress={() => void saveSettings({ currencyCode, dateFormat })}
+          />
+          <Button
+            label={t('settings.restoreBackup')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        </>
       }
     >
       <ScrollContent>

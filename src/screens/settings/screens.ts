@@ -1,3 +1,6 @@
 import type { ScreenRegistry } from '../../navigation/routes';
+import { BusinessDetailsScreen } from './BusinessDetailsScreen';
 
-export const settingsScreens: ScreenRegistry = {};
+export const settingsScreens: ScreenRegistry = {
+  BusinessDetails: BusinessDetailsScreen,
+};

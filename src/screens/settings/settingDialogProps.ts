@@ -1,0 +1,6 @@
+export interface SettingDialogProps<Value> {
+  value: Value;
+  /** Called after `onDismiss`. */
+  onSelect: (value: Value) => void;
+  onDismiss: () => void;
+}
