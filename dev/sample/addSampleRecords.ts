@@ -1,4 +1,3 @@
-import { notes } from '../../src/db/schema';
 import { saveClient } from '../../src/ledger/clients/commands';
 import { toClientForm } from '../../src/ledger/clients/form';
 import type { WriteContext } from '../../src/ledger/context';
@@ -6,14 +5,13 @@ import { saveEntry } from '../../src/ledger/entries/commands';
 import { toEntryForm, type EntryValues } from '../../src/ledger/entries/form';
 import { saveJob } from '../../src/ledger/jobs/commands';
 import { toJobForm } from '../../src/ledger/jobs/form';
+import { saveNote } from '../../src/ledger/notes/commands';
 import { saveProject } from '../../src/ledger/projects/commands';
 import { toProjectForm } from '../../src/ledger/projects/form';
-import { createRecordIdentity } from '../../src/ledger/records';
 import { completeOnboarding } from '../../src/ledger/settings/commands';
 import { getAmountFormat } from '../../src/ledger/settings/queries';
 import { addDays } from '../../src/values/day';
 import type { EntryType, JobStatus } from '../../src/values/enums';
-import { buildSearchText } from '../../src/values/foldedText';
 import { toMinor } from '../../src/values/money';
 import { MILLI_PER_UNIT } from '../../src/values/quantity';
 import { SAMPLE_CLIENTS, SAMPLE_JOBS, type SampleJob } from './sampleData';
@@ -57,14 +55,7 @@ async function addSampleJob(context: WriteContext, plan: JobPlan): Promise<void>
     });
 
   if (plan.status === 'open' || plan.status === 'cancelled') return;
-  if (plan.note) {
-    await context.db.insert(notes).values({
-      ...createRecordIdentity(context),
-      jobId,
-      body: plan.note,
-      searchText: buildSearchText([plan.note]),
-    });
-  }
+  if (plan.note) await saveNote(context, { form: { jobId, body: plan.note } });
   for (const [description, quantity, unitCost, category] of plan.materials) {
     await addEntry('material', {
       description,

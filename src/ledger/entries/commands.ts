@@ -6,11 +6,13 @@ import type { DecimalMark } from '../../values/decimal';
 import { buildSearchText } from '../../values/foldedText';
 import type { WriteContext } from '../context';
 import { getJob } from '../jobs/queries';
+import { saveReceipt } from '../photos/commands';
 import { assertCapacity } from '../plan/rules';
 import { createRecordIdentity, hasChanges } from '../records';
 import { getAmountFormat } from '../settings/queries';
+import { resolveCategory } from './categories';
 import { createEntrySchema, type EntryForm, type EntryValues } from './form';
-import { getEntry } from './queries';
+import { getEntry, type Entry } from './queries';
 
 export function toEntryColumns(values: EntryValues) {
   const { description, category, reference } = values;
@@ -43,36 +45,37 @@ export function insertPayment(
   });
 }
 
-async function updateEntry(context: WriteContext, entryId: string, values: EntryValues) {
-  const { db, now } = context;
-  const entry = await getEntry(context, entryId);
+async function updateEntry({ db, now }: WriteContext, entry: Entry, values: EntryValues) {
   if (!hasChanges(entry, values)) return;
   await db
     .update(entries)
     .set({ ...toEntryColumns(values), updatedAt: now })
-    .where(eq(entries.id, entryId));
+    .where(eq(entries.id, entry.id));
   if (entry.jobId !== values.jobId) {
-    await db.update(photoRefs).set({ jobId: values.jobId }).where(eq(photoRefs.entryId, entryId));
+    await db.update(photoRefs).set({ jobId: values.jobId }).where(eq(photoRefs.entryId, entry.id));
   }
 }
 
-/** Creates an entry, or updates the one with `entryId`. Returns its id. */
+/** Creates an entry, or updates the one with `entryId`, with its receipt. Returns its id. */
 export async function saveEntry(
   context: WriteContext,
   { entryId, form, decimalMark }: { entryId?: string; form: EntryForm; decimalMark: DecimalMark },
 ): Promise<string> {
   const amountFormat = await getAmountFormat(context, decimalMark);
-  const { values, isPaidNow } = createEntrySchema(amountFormat).parse(form);
+  const storedEntry = entryId === undefined ? undefined : await getEntry(context, entryId);
+  const { values, isPaidNow, receipt } = createEntrySchema(amountFormat, storedEntry).parse(form);
   await getJob(context, values.jobId);
-
-  if (entryId !== undefined) {
-    await updateEntry(context, entryId, values);
-    return entryId;
+  if (values.category !== null && values.category !== storedEntry?.category) {
+    values.category = await resolveCategory(context, values.category, storedEntry?.category);
   }
-  const newEntryId = await insertEntry(context, values);
-  if (isPaidNow && values.type === 'income' && !values.isRefund)
+
+  if (storedEntry) await updateEntry(context, storedEntry, values);
+  const id = storedEntry?.id ?? (await insertEntry(context, values));
+  if (!storedEntry && isPaidNow && values.type === 'income' && !values.isRefund) {
     await insertPayment(context, values);
-  return newEntryId;
+  }
+  if (receipt) await saveReceipt(context, { id, ...values }, receipt);
+  return id;
 }
 
 /** Deletes the entry. Its receipt stays under the job's photos. */

@@ -17,6 +17,7 @@ import {
   requiredIdSchema,
   TEXT_LIMITS,
 } from '../fieldSchemas';
+import { imageSchema } from '../photos/form';
 
 interface PricingForm {
   type: EntryType;
@@ -27,7 +28,7 @@ interface PricingForm {
   quantity: string;
 }
 
-interface Pricing {
+export interface Pricing {
   amountMinor: Minor;
   quantityMilli: number | null;
   unitCostMinor: Minor | null;
@@ -49,7 +50,12 @@ function parsePositiveAmount(text: string, amountFormat: AmountFormat): ParseRes
   return result.ok && result.value === 0 ? failParse('notPositive') : result;
 }
 
-export function parsePricing(form: PricingForm, amountFormat: AmountFormat): PricingResult {
+/** `storedPricing` is that of the entry being edited. */
+export function parsePricing(
+  form: PricingForm,
+  amountFormat: AmountFormat,
+  storedPricing?: Pricing,
+): PricingResult {
   const amount = parsePositiveAmount(form.amount, amountFormat);
   if (!amount.ok) return { ...amount, fieldName: 'amount' };
   if (!hasQuantity(form)) {
@@ -61,6 +67,14 @@ export function parsePricing(form: PricingForm, amountFormat: AmountFormat): Pri
 
   const quantity = parseQuantity(form.quantity, amountFormat.decimalMark);
   if (!quantity.ok) return { ...quantity, fieldName: 'quantity' };
+  // After a currency change that added digits, the product would round to another amount.
+  if (
+    storedPricing?.quantityMilli === quantity.value &&
+    storedPricing.unitCostMinor === amount.value
+  ) {
+    const { amountMinor, quantityMilli, unitCostMinor } = storedPricing;
+    return { ok: true, value: { amountMinor, quantityMilli, unitCostMinor } };
+  }
   const total = calculateLineTotal(quantity.value, amount.value);
   if (!total.ok) return { ...total, fieldName: 'quantity' };
   return {
@@ -81,14 +95,17 @@ const entryFieldsSchema = z.object({
   description: createOptionalTextSchema(TEXT_LIMITS.description),
   category: createOptionalTextSchema(TEXT_LIMITS.label),
   reference: createOptionalTextSchema(TEXT_LIMITS.label),
+  /** If absent, the entry's receipt stays as it is. */
+  receipt: imageSchema.optional(),
 });
 
-export function createEntrySchema(amountFormat: AmountFormat) {
+export function createEntrySchema(amountFormat: AmountFormat, storedPricing?: Pricing) {
   return entryFieldsSchema.transform(
-    ({ isHourly, amount, quantity, isPaidNow, ...fields }, context) => {
-      const pricing = parsePricing({ type: fields.type, isHourly, amount, quantity }, amountFormat);
+    ({ isHourly, amount, quantity, isPaidNow, receipt, ...fields }, context) => {
+      const pricingForm = { type: fields.type, isHourly, amount, quantity };
+      const pricing = parsePricing(pricingForm, amountFormat, storedPricing);
       if (!pricing.ok) return addFieldError(context, pricing.error, pricing.fieldName);
-      return { values: { ...fields, ...pricing.value }, isPaidNow };
+      return { values: { ...fields, ...pricing.value }, isPaidNow, receipt };
     },
   );
 }

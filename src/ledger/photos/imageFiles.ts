@@ -1,0 +1,30 @@
+import type { ReadContext, WriteContext } from '../context';
+import { getPhotoPath } from '../storage/paths';
+import type { ImageValue } from './form';
+
+/** Copies before the commit, so that a committed row always has its file. Returns the file name. */
+export async function storeImageFile(context: WriteContext, sourcePath: string): Promise<string> {
+  const fileName = `${context.createId()}.jpg`;
+  const targetPath = getPhotoPath(context.directory, fileName);
+  await context.files.copyFile(sourcePath, targetPath);
+  return fileName;
+}
+
+export function removeImageFileAfterCommit(context: WriteContext, fileName: string): void {
+  context.runAfterCommit(() => context.files.removePath(getPhotoPath(context.directory, fileName)));
+}
+
+/** Returns null if there is no image or its file is missing. */
+export async function findImageUri(
+  { files, directory }: ReadContext,
+  image: ImageValue,
+): Promise<string | null> {
+  switch (image.kind) {
+    case 'none':
+      return null;
+    case 'stored':
+      return files.getImageUri(getPhotoPath(directory, image.fileName));
+    case 'picked':
+      return files.getImageUri(image.path);
+  }
+}
