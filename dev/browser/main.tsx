@@ -17,7 +17,9 @@ async function startPreview(): Promise<never> {
   const ports = await createBrowserPorts();
   const actionError = await runPendingStartupAction(ports);
   appRoot.render(<App ports={ports} />);
-  createRootById('panel').render(<DevPanel actionError={actionError} />);
+  createRootById('panel').render(
+    <DevPanel purchases={ports.purchases} actionError={actionError} />,
+  );
   // The lock is held for as long as this promise is pending, which is until the tab closes.
   return new Promise(() => {});
 }

@@ -31,6 +31,23 @@ body {
 #panel {
   display: none;
 }
+#shared-text {
+  width: min(480px, 80vw);
+  border-radius: 8px;
+}
+#shared-text h2 {
+  margin: 0;
+  font-size: 1rem;
+}
+#shared-text pre {
+  font: inherit;
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+#shared-text button {
+  padding: 12px 24px;
+  font: inherit;
+}
 
 @media (min-width: 900px) {
   body {
@@ -50,6 +67,10 @@ body {
     display: grid;
     gap: 12px;
     width: 240px;
+  }
+  #panel label {
+    display: grid;
+    gap: 4px;
   }
   #panel h2,
   #panel p {

@@ -1,12 +1,20 @@
 import { openLedger } from '../../src/ledger/storage/openLedger';
 import type { Ports } from '../../src/ports';
 import { addSampleRecords } from '../sample/addSampleRecords';
+import { updateDevSettings } from './devSettings';
 
 // The app holds the only database connection, so these run after a reload, before it mounts.
 
 const STORAGE_KEY = 'startupAction';
 
+async function removeAppFiles({ files }: Ports): Promise<void> {
+  await files.removePath(files.dataDirectory);
+  await files.removePath(files.cacheDirectory);
+  await files.makeDirectory(files.cacheDirectory);
+}
+
 async function loadSample(ports: Ports): Promise<void> {
+  await removeAppFiles(ports);
   const ledger = await openLedger(ports);
   try {
     await ledger.write(addSampleRecords);
@@ -15,9 +23,9 @@ async function loadSample(ports: Ports): Promise<void> {
   }
 }
 
-async function reinstallApp({ files }: Ports): Promise<void> {
-  await files.removePath(files.dataDirectory);
-  await files.removePath(files.cacheDirectory);
+async function reinstallApp(ports: Ports): Promise<void> {
+  await removeAppFiles(ports);
+  updateDevSettings({ needsRestore: true });
 }
 
 const STARTUP_ACTIONS = { loadSample, reinstallApp };

@@ -1,3 +1,7 @@
+/** The longer side of a picked photo, in pixels. Enough to read a receipt or a rating plate. */
+export const MAX_PHOTO_DIMENSION = 2048;
+export const JPEG_QUALITY = 0.7;
+
 export type PhotoSource = 'library' | 'camera';
 
 export type PhotoPickResult =

@@ -33,3 +33,18 @@ export interface PurchaseProvider {
   /** Returns the function that removes the listener. */
   addStatusListener(listener: (status: PurchaseStatus) => void): () => void;
 }
+
+export function createPurchaseError(code: PurchaseErrorCode, cause?: unknown) {
+  return Object.assign(new Error(`Store request failed: code=${code}`), { code, cause });
+}
+
+/** The listener registry that every PurchaseProvider needs. */
+export function createStatusEmitter() {
+  const listeners = new Set<(status: PurchaseStatus) => void>();
+  const addStatusListener: PurchaseProvider['addStatusListener'] = (listener) => {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  };
+  const emitStatus = (status: PurchaseStatus) => listeners.forEach((listener) => listener(status));
+  return { addStatusListener, emitStatus };
+}

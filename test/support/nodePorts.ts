@@ -1,31 +1,24 @@
-import { randomUUID } from 'node:crypto';
+import { createNodeArchives } from './nodeArchives';
 import { nodeDatabase } from './nodeDatabase';
+import { createNodeDevice } from './nodeDevice';
 import { createNodeFiles } from './nodeFiles';
+import { createNodeDocuments, createNodePhotoPicker } from './nodePickers';
+import { createNodePurchases } from './nodePurchases';
+import { createNodePdf, createNodeShare } from './nodeSharing';
 
-export const TEST_TODAY = '2027-01-15';
-
-/** Its clock starts at local noon on TEST_TODAY and advances 1 ms per call. */
-function createTestDevice() {
-  let time = new Date(`${TEST_TODAY}T12:00:00`).getTime();
-  return {
-    getLocale: () => ({
-      languageTags: ['en-IE'],
-      currencyCode: 'EUR',
-      decimalSeparator: '.',
-      groupingSeparator: ',',
-    }),
-    getCurrentTime: () => new Date(time++),
-    setCurrentTime(instant) {
-      time = new Date(instant).getTime();
-    },
-    createId: () => randomUUID(),
-  };
-}
+export { TEST_TODAY } from './nodeDevice';
 
 export function createNodePorts(rootDirectory) {
+  const files = createNodeFiles(rootDirectory);
   return {
     database: nodeDatabase,
-    files: createNodeFiles(rootDirectory),
-    device: createTestDevice(),
+    files,
+    device: createNodeDevice(),
+    share: createNodeShare(files),
+    photoPicker: createNodePhotoPicker(files),
+    purchases: createNodePurchases(),
+    documents: createNodeDocuments(files, `${rootDirectory}/saved`),
+    archives: createNodeArchives(files),
+    pdf: createNodePdf(files),
   };
 }

@@ -21,8 +21,12 @@ export async function readFile(path: string): Promise<File> {
   return (await getFileHandle(path)).getFile();
 }
 
+export async function createWritable(path: string): Promise<FileSystemWritableFileStream> {
+  return (await getFileHandle(path, { create: true })).createWritable();
+}
+
 export async function writeFile(path: string, content: FileSystemWriteChunkType): Promise<void> {
-  const writable = await (await getFileHandle(path, { create: true })).createWritable();
+  const writable = await createWritable(path);
   await writable.write(content);
   await writable.close();
 }
