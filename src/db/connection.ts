@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type OPSQLiteDatabase } from 'drizzle-orm/op-sqlite';
 import type { DatabasePort, SqlClient } from '../ports/database';
 
@@ -60,4 +61,23 @@ export async function openConnection(database: DatabasePort, path: string): Prom
   }
   // The driver is typed for a whole op-sqlite connection, but calls only execute and executeRaw.
   return { client, db: drizzle(client as unknown as Parameters<typeof drizzle>[0]) };
+}
+
+/** Runs `operation` on a connection that is closed afterwards. */
+export async function runWithConnection<Result>(
+  database: DatabasePort,
+  path: string,
+  operation: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  const connection = await openConnection(database, path);
+  try {
+    return await operation(connection);
+  } finally {
+    await connection.client.close();
+  }
+}
+
+/** Writes a consistent copy without free pages, so no deleted text. `targetPath` must not exist. */
+export async function copyDatabase(db: Database, targetPath: string): Promise<void> {
+  await db.run(sql`vacuum into ${targetPath}`);
 }

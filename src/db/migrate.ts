@@ -1,5 +1,6 @@
 import { migrate } from 'drizzle-orm/op-sqlite/migrator';
-import { readPragma, type Connection } from './connection';
+import type { DatabasePort } from '../ports/database';
+import { readPragma, runWithConnection, type Connection } from './connection';
 import { MIGRATIONS, type Migration } from './migrations';
 
 // Fails the migration's own transaction if it has left a dangling reference.
@@ -38,4 +39,17 @@ export async function applyMigrations(
   } finally {
     await connection.client.execute('PRAGMA foreign_keys = ON');
   }
+  // drizzle skips a migration that its own log lists, whatever user_version says.
+  const schemaVersion = await getSchemaVersion(connection);
+  if (schemaVersion !== migrations.length) {
+    throw new Error(`Migration log disagrees with the schema: schemaVersion=${schemaVersion}`);
+  }
+}
+
+export function createDatabase(
+  database: DatabasePort,
+  path: string,
+  migrations = MIGRATIONS,
+): Promise<void> {
+  return runWithConnection(database, path, (connection) => applyMigrations(connection, migrations));
 }

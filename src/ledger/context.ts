@@ -21,6 +21,8 @@ export interface WriteContext extends ReadContext {
   createId: () => string;
   /** Schedules file clean-up. It is skipped on rollback, and its failure does not fail the write. */
   runAfterCommit: (task: () => Promise<void>) => void;
+  /** Schedules file clean-up for the case that the command or its commit fails. */
+  runAfterRollback: (task: () => Promise<void>) => void;
   /** Makes this write revertible until the next one. */
   offerUndo: (offer: UndoOffer) => void;
 }

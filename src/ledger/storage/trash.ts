@@ -7,27 +7,30 @@ function listFileNames(photos: PhotoFiles): string[] {
   return photos.flatMap(({ filePath }) => filePath ?? []);
 }
 
+export async function moveToTrash(
+  { files, directory }: ReadContext,
+  fileName: string,
+): Promise<void> {
+  const trashDirectory = getTrashDirectory(directory);
+  await files.makeDirectory(trashDirectory);
+  await files.moveFile(getPhotoPath(directory, fileName), `${trashDirectory}/${fileName}`);
+}
+
 /** Moves the images to the trash directory once the transaction has committed. */
 export function trashPhotoFiles(context: WriteContext, photos: PhotoFiles): void {
-  const { files, directory } = context;
-  const trashDirectory = getTrashDirectory(directory);
   for (const fileName of listFileNames(photos)) {
-    context.runAfterCommit(async () => {
-      await files.makeDirectory(trashDirectory);
-      await files.moveFile(getPhotoPath(directory, fileName), `${trashDirectory}/${fileName}`);
-    });
+    context.runAfterCommit(() => moveToTrash(context, fileName));
   }
 }
 
 /** Moves the images back before the commit, so a restored row never points into the trash. */
-export async function restorePhotoFiles(
-  { files, directory }: WriteContext,
-  photos: PhotoFiles,
-): Promise<void> {
+export async function restorePhotoFiles(context: WriteContext, photos: PhotoFiles): Promise<void> {
+  const { files, directory } = context;
   for (const fileName of listFileNames(photos)) {
     const trashPath = `${getTrashDirectory(directory)}/${fileName}`;
     if (await files.exists(trashPath)) {
       await files.moveFile(trashPath, getPhotoPath(directory, fileName));
+      context.runAfterRollback(() => moveToTrash(context, fileName));
     }
   }
 }
