@@ -77,6 +77,9 @@ export const jobs = sqliteTable('jobs', {
   dueDate: day('due_date'),
   quotedAmountMinor: minor('quoted_amount_minor'),
   completedAt: text('completed_at'),
+  /** The dates of the job's earliest and latest entries, maintained by the triggers on entries. */
+  firstEntryDate: day('first_entry_date'),
+  lastEntryDate: day('last_entry_date'),
   balanceMinor: minor('balance_minor').notNull().generatedAlwaysAs(DEFINED_IN_MIGRATION),
   spanStart: day('span_start').notNull().generatedAlwaysAs(DEFINED_IN_MIGRATION),
   spanEnd: day('span_end').notNull().generatedAlwaysAs(DEFINED_IN_MIGRATION),

@@ -20,6 +20,13 @@ const defineDay = (column: string) =>
 const defineAmount = (column: string, minimum: number) =>
   `${column} INTEGER CHECK (${column} BETWEEN ${minimum} AND 10000000000000)`;
 
+const ENTRY_DATE_ASSIGNMENTS = {
+  NEW: `first_entry_date = iif(first_entry_date < NEW.date, first_entry_date, NEW.date),
+    last_entry_date = iif(last_entry_date > NEW.date, last_entry_date, NEW.date)`,
+  OLD: `first_entry_date = (SELECT min(date) FROM entries WHERE job_id = OLD.job_id),
+    last_entry_date = (SELECT max(date) FROM entries WHERE job_id = OLD.job_id)`,
+};
+
 function buildTotalsUpdate(row: 'NEW' | 'OLD', operator: '+' | '-'): string {
   const assignments = ['income', 'expense', 'payment', 'material']
     .map(
@@ -29,7 +36,7 @@ function buildTotalsUpdate(row: 'NEW' | 'OLD', operator: '+' | '-'): string {
     .concat(`entry_count = entry_count ${operator} 1`)
     .join(', ');
   return `
-    UPDATE jobs SET ${assignments} WHERE id = ${row}.job_id;
+    UPDATE jobs SET ${assignments}, ${ENTRY_DATE_ASSIGNMENTS[row]} WHERE id = ${row}.job_id;
     UPDATE daily_totals SET ${assignments} WHERE date = ${row}.date;`;
 }
 
@@ -78,6 +85,8 @@ export const initialStatements = [
     ${defineDay('due_date')},
     ${defineAmount('quoted_amount_minor', 0)},
     completed_at TEXT,
+    first_entry_date TEXT,
+    last_entry_date TEXT,
     ${TOTAL_COLUMNS},
     search_text TEXT NOT NULL,
     description TEXT,
