@@ -6,10 +6,12 @@ import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TabBar } from './TabBar';
+import { useDirectionSync } from './useDirectionSync';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  useDirectionSync();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

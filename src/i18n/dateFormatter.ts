@@ -63,6 +63,7 @@ export function createDateFormatter(formatTag: string, dateFormat: DateFormat) {
     formatDay,
     formatTimestamp,
     formatMonth: createDayFormat(formatTag, { month: 'long', year: 'numeric' }),
+    formatMonthName: createDayFormat(formatTag, { month: 'long' }),
     formatShortMonth: createDayFormat(formatTag, { month: 'short' }),
     formatDayAndMonth: createDayFormat(formatTag, { day: 'numeric', month: 'long' }),
   };

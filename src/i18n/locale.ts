@@ -14,16 +14,34 @@ export interface ResolvedLocale {
   deviceSeparators: Separators | null;
 }
 
-function findLanguage(tag: string): Language | undefined {
-  const [primarySubtag] = tag.split('-');
-  return LANGUAGES.find((language) => language.tag === primarySubtag);
+// Android still reports the withdrawn codes "iw" and "in".
+const LANGUAGE_ALIASES: Record<string, string> = {
+  pt: 'pt-BR',
+  no: 'nb',
+  nn: 'nb',
+  iw: 'he',
+  in: 'id',
+};
+const LANGUAGE_SCRIPT_AND_REGION = /^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|\d{3}))?\b/;
+const TRADITIONAL_CHINESE = /^zh-(Hant|TW|HK|MO)/;
+
+function findLanguage(deviceTag: string): Language | undefined {
+  const [subtag = ''] = deviceTag.split('-');
+  const chineseTag = TRADITIONAL_CHINESE.test(deviceTag) ? 'zh-Hant' : 'zh-Hans';
+  const tag = subtag === 'zh' ? chineseTag : (LANGUAGE_ALIASES[subtag] ?? subtag);
+  return LANGUAGES.find((language) => language.tag === tag);
 }
 
 /** `languageSetting` is "system" or a language tag. */
 export function resolveLocale(languageSetting: string, device: DeviceLocale): ResolvedLocale {
+  // Extensions are dropped, because the date formatter appends its own.
+  const deviceTags = device.languageTags.flatMap(
+    (tag) => LANGUAGE_SCRIPT_AND_REGION.exec(tag)?.[0] ?? [],
+  );
+
   const chosenLanguage = LANGUAGES.find((language) => language.tag === languageSetting);
   if (chosenLanguage) {
-    const regionalTag = device.languageTags.find((tag) => findLanguage(tag) === chosenLanguage);
+    const regionalTag = deviceTags.find((tag) => findLanguage(tag) === chosenLanguage);
     return {
       language: chosenLanguage,
       formatTag: regionalTag ?? chosenLanguage.tag,
@@ -31,7 +49,7 @@ export function resolveLocale(languageSetting: string, device: DeviceLocale): Re
     };
   }
 
-  const formatTag = device.languageTags.find(findLanguage) ?? ENGLISH.tag;
+  const formatTag = deviceTags.find(findLanguage) ?? deviceTags[0] ?? ENGLISH.tag;
   return {
     language: findLanguage(formatTag) ?? ENGLISH,
     formatTag,

@@ -1,7 +1,9 @@
 // Hermes has no Intl.PluralRules, and without it i18next silently uses English plural rules.
 import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
+import type { Day } from '../values/day';
 import type { DateFormat } from '../values/enums';
+import { createBidiIsolates } from './bidi';
 import english from './catalogs/en';
 import { createDateFormatter } from './dateFormatter';
 import type { ResolvedLocale } from './locale';
@@ -12,9 +14,13 @@ export interface FormatSettings extends NumberSettings {
 }
 
 export function createFormatter(locale: ResolvedLocale, settings: FormatSettings, t: TFunction) {
+  const isolates = createBidiIsolates(locale.language.direction);
+  const dateFormatter = createDateFormatter(locale.formatTag, settings.dateFormat);
   return {
+    ...isolates,
     ...createNumberFormatter(locale, settings, t('errors.inexactTotal')),
-    ...createDateFormatter(locale.formatTag, settings.dateFormat),
+    ...dateFormatter,
+    formatDay: (day: Day) => isolates.isolateLocalized(dateFormatter.formatDay(day)),
   };
 }
 

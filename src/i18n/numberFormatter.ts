@@ -2,6 +2,7 @@ import { formatDecimal } from '../values/decimal';
 import type { NumberStyle } from '../values/enums';
 import type { AmountFormat, Minor } from '../values/money';
 import { formatQuantityInput } from '../values/quantity';
+import { createBidiIsolates } from './bidi';
 import type { ResolvedLocale, Separators } from './locale';
 
 // Intl.NumberFormat takes a float and has no formatToParts on iOS. It formats one sample here,
@@ -24,6 +25,7 @@ interface NumberPattern extends Separators {
   groupBoundary: RegExp;
   /** The locale's digits from 0 to 9, or null for ASCII digits. */
   digits: string[] | null;
+  isolateResult: (text: string) => string;
 }
 
 const SAMPLE_NUMBER = 1234567.89;
@@ -67,6 +69,7 @@ function derivePattern(
     groupBoundary:
       hasIndianGroups && numberStyle === 'system' ? INDIAN_GROUP_BOUNDARY : WESTERN_GROUP_BOUNDARY,
     digits: numberStyle === 'system' ? getLocaleDigits(locale.formatTag) : null,
+    isolateResult: createBidiIsolates(locale.language.direction).isolateLocalized,
   };
 }
 
@@ -80,7 +83,7 @@ function applyPattern(decimalText: string, pattern: NumberPattern): string {
   const localizedBody = digits
     ? body.replace(/\d/g, (digit) => digits[Number(digit)] ?? digit)
     : body;
-  return prefix + localizedBody + suffix;
+  return pattern.isolateResult(prefix + localizedBody + suffix);
 }
 
 /** `inexactTotalText` replaces a total that is too large to be exact. */

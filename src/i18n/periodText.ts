@@ -1,4 +1,4 @@
-import type { DayRange, Period } from '../values/period';
+import { isCalendarMonth, type DayRange, type Period } from '../values/period';
 import type { Localization } from './localization';
 
 export function describeRange({ t, formatDay }: Localization, { from, to }: DayRange): string {
@@ -8,7 +8,7 @@ export function describeRange({ t, formatDay }: Localization, { from, to }: DayR
 }
 
 export function describePeriod(localization: Localization, period: Period): string {
-  return period.kind === 'custom'
-    ? describeRange(localization, period)
-    : localization.t(`period.${period.kind}`);
+  if (period.kind !== 'custom') return localization.t(`period.${period.kind}`);
+  if (period.from && isCalendarMonth(period)) return localization.formatMonth(period.from);
+  return describeRange(localization, period);
 }

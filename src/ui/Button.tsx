@@ -69,7 +69,7 @@ export function IconButton({ label, icon, color, isDirectional, onPress }: IconB
       <AppIcon
         name={icon}
         color={color ?? colors.onSurfaceVariant}
-        direction={isDirectional && I18nManager.isRTL ? 'rtl' : 'ltr'}
+        direction={isDirectional && I18nManager.getConstants().isRTL ? 'rtl' : 'ltr'}
       />
     </Touchable>
   );

@@ -30,5 +30,5 @@ export function Text({ variant = 'bodyLarge', tone = 'normal', style, ...props }
 }
 
 const styles = StyleSheet.create({
-  text: { writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr' },
+  text: { writingDirection: I18nManager.getConstants().isRTL ? 'rtl' : 'ltr' },
 });

@@ -14,7 +14,8 @@ export type FieldErrorCode =
   | 'invalidDate'
   | 'dueBeforeStart'
   | 'endBeforeStart'
-  | 'invalidEmail';
+  | 'invalidEmail'
+  | 'photoIsEmpty';
 
 export interface FieldError {
   code: FieldErrorCode;

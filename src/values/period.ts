@@ -30,6 +30,12 @@ function spanMonths(year: number, month: number, monthCount: number, firstDay = 
   };
 }
 
+export function isCalendarMonth({ from, to }: DayRange): boolean {
+  if (from === null) return false;
+  const { year, month, dayOfMonth } = splitDay(from);
+  return dayOfMonth === 1 && to === spanMonths(year, month, 1).to;
+}
+
 function getFinancialYear(today: Day, financialYearStart: string, yearOffset: number): DayRange {
   const startThisYear = `${today.slice(0, 4)}-${financialYearStart}` as Day;
   const { year, month, dayOfMonth } = splitDay(startThisYear);

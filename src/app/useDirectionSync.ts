@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+import { I18nManager } from 'react-native';
+import { useLocalization, usePorts } from '../hooks/contexts';
+import { useFeedback } from '../hooks/useFeedback';
+
+/** Stores the language's direction, and offers a restart if the running layout has the other one. */
+export function useDirectionSync(): void {
+  const { device } = usePorts();
+  const { t, locale } = useLocalization();
+  const { askConfirmation } = useFeedback();
+  const { direction } = locale.language;
+
+  const offerRestart = useEffectEvent(async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('restart.title'),
+      message: t('restart.message'),
+      confirmLabel: t('restart.now'),
+      dismissLabel: t('restart.later'),
+    });
+    if (isConfirmed) device.restartApp();
+  });
+
+  useEffect(() => {
+    device.setLayoutDirection(direction);
+    if ((direction === 'rtl') !== I18nManager.getConstants().isRTL) void offerRestart();
+  }, [device, direction]);
+}
