@@ -1,23 +1,23 @@
-import { data as iso4217 } from 'currency-codes';
-import currencySigns from './currencySigns.json';
+import currencies from './currencyData/currencies.json';
 
-const signsByCode: Record<string, string[] | undefined> = currencySigns;
-const digitsByCode = new Map(iso4217.map(({ code, digits }) => [code, digits]));
+const currencyByCode = new Map<string, { digits: number; signs: string[] }>(
+  Object.entries(currencies),
+);
 
-export const CURRENCY_CODES = [...digitsByCode.keys()];
+export const CURRENCY_CODES = [...currencyByCode.keys()];
 
 export function isCurrencyCode(code: string): boolean {
-  return digitsByCode.has(code);
+  return currencyByCode.has(code);
 }
 
 /** Uses ISO 4217 rather than Intl, whose answer changes between OS releases. */
 export function getCurrencyDigits(code: string): number {
-  const digits = digitsByCode.get(code);
-  if (digits === undefined) throw new RangeError(`Unknown ISO 4217 currency: code=${code}`);
-  return digits;
+  const currency = currencyByCode.get(code);
+  if (!currency) throw new RangeError(`Unknown ISO 4217 currency: code=${code}`);
+  return currency.digits;
 }
 
-/** Returns the ISO code and every sign that people write for the currency. */
+/** Returns the ISO code, then every sign that people write for the currency, English first. */
 export function listCurrencySigns(code: string): string[] {
-  return [code, ...(signsByCode[code] ?? [])];
+  return [code, ...(currencyByCode.get(code)?.signs ?? [])];
 }
