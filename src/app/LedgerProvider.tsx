@@ -14,6 +14,7 @@ import { getSettings } from '../ledger/settings/queries';
 import { CollationSync } from './CollationSync';
 import { LocalizationProvider } from './LocalizationProvider';
 import { useCurrentDay } from './useCurrentDay';
+import { useEntitlementSync } from './useEntitlementSync';
 
 async function getGlobalState(context: ReadContext) {
   return { settings: await getSettings(context), entitlement: await getEntitlement(context) };
@@ -34,6 +35,7 @@ export function LedgerProvider({ ledger, children }: { ledger: Ledger; children:
     () => ledger.addListener('commit', () => void refreshLedgerQueries(queryClient)),
     [ledger, queryClient],
   );
+  useEntitlementSync(ledger);
 
   if (!data) return null;
   return (

@@ -8,7 +8,9 @@ export const FREE_LIMITS = { job: 50, entry: 300, photo: 30 } as const;
 const LIMITED_TABLES = { job: jobs, entry: entries, photo: photoRefs };
 
 export type LimitedRecord = keyof typeof FREE_LIMITS;
-export type ProFeature = 'margin' | 'advancedSummary' | 'fullExport' | 'statementPdf';
+
+export const PRO_FEATURES = ['margin', 'advancedSummary', 'fullExport', 'statementPdf'] as const;
+export type ProFeature = (typeof PRO_FEATURES)[number];
 
 /** Creating one more record of a limited kind, or using a Pro feature. */
 export type GatedAction = LimitedRecord | ProFeature;
@@ -35,7 +37,24 @@ export async function getRemainingCapacity(
   return limit - rowCount;
 }
 
-function isLimitedRecord(action: GatedAction): action is LimitedRecord {
+export interface Usage {
+  kind: LimitedRecord;
+  recordCount: number;
+  /** Null for Pro. `recordCount` can exceed it after a lapse or a restore. */
+  limit: number | null;
+}
+
+export async function listRecordUsage(context: ReadContext): Promise<Usage[]> {
+  const { isPro } = await getEntitlement(context);
+  const usages: Usage[] = [];
+  for (const kind of Object.keys(FREE_LIMITS) as LimitedRecord[]) {
+    const recordCount = await context.db.$count(LIMITED_TABLES[kind]);
+    usages.push({ kind, recordCount, limit: isPro ? null : FREE_LIMITS[kind] });
+  }
+  return usages;
+}
+
+export function isLimitedRecord(action: GatedAction): action is LimitedRecord {
   return action in FREE_LIMITS;
 }
 

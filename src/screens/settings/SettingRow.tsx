@@ -1,31 +1,59 @@
-import { useState, type ComponentType } from 'react';
-import type { IconName } from '../../ui/AppIcon';
-import { ListRow } from '../../ui/ListRow';
-import type { SettingDialogProps } from './settingDialogProps';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppIcon, type IconName } from '../../ui/AppIcon';
+import { OptionDialog, type Option } from '../../ui/dialogs/OptionDialog';
+import { joinDetails, ListRow } from '../../ui/ListRow';
+import { useAppTheme } from '../../ui/theme';
 
-interface SettingRowProps<Value> extends Omit<SettingDialogProps<Value>, 'onDismiss'> {
+export interface SettingProps<Value> {
+  value: Value;
+  onSelect: (value: Value) => void;
+}
+
+interface SettingRowProps {
   icon: IconName;
   title: string;
   valueText: string;
-  dialog: ComponentType<SettingDialogProps<Value>>;
+  renderDialog: (closeDialog: () => void) => ReactNode;
 }
 
-/** Shows a setting's value, and opens `dialog` to change it. */
-export function SettingRow<Value>({
-  icon,
-  title,
-  valueText,
-  dialog: SettingDialog,
-  value,
-  onSelect,
-}: SettingRowProps<Value>) {
+/** Shows a setting's value, and opens a dialog to change it. */
+export function SettingRow({ icon, title, valueText, renderDialog }: SettingRowProps) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon={icon} title={title} subtitle={valueText} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <SettingDialog value={value} onSelect={onSelect} onDismiss={() => setIsOpen(false)} />
-      )}
+      <ListRow
+        aria-label={t('common.labelledValue', { label: title, value: valueText })}
+        icon={icon}
+        title={title}
+        subtitle={valueText}
+        trailing={<AppIcon name="menu-down" color={colors.onSurfaceVariant} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && renderDialog(() => setIsOpen(false))}
     </>
+  );
+}
+
+interface OptionSettingRowProps<Value>
+  extends SettingProps<Value>, Pick<SettingRowProps, 'icon' | 'title'> {
+  options: readonly Option<Value>[];
+}
+
+export function OptionSettingRow<Value extends string>({
+  icon,
+  ...dialogProps
+}: OptionSettingRowProps<Value>) {
+  const { title, options, value } = dialogProps;
+  const selectedOption = options.find((option) => option.value === value);
+  return (
+    <SettingRow
+      icon={icon}
+      title={title}
+      valueText={joinDetails([selectedOption?.label, selectedOption?.description])}
+      renderDialog={(closeDialog) => <OptionDialog {...dialogProps} onDismiss={closeDialog} />}
+    />
   );
 }

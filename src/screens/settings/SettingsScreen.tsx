@@ -1,49 +1,59 @@
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../hooks/contexts';
 import { useWrite } from '../../hooks/useWrite';
-import { LANGUAGES } from '../../i18n/languages';
 import { updatePreferences } from '../../ledger/settings/commands';
 import { useStackNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
-import { LanguageDialog } from './LanguageDialog';
+import { AppNotices } from './AppNotices';
+import { CurrencyRow } from './CurrencyRow';
+import { FinancialYearRow } from './FinancialYearRow';
+import { DateFormatRow, LanguageRow, NumberStyleRow } from './FormatRows';
+import { PlanSection } from './PlanSection';
 import { RecordsSection } from './RecordsSection';
-import { SettingRow } from './SettingRow';
 import { SettingsSection } from './SettingsSection';
+import { useCurrencyChange } from './useCurrencyChange';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { language, businessName } = useSettings();
+  const settings = useSettings();
   const savePreferences = useWrite(updatePreferences);
+  const requestCurrencyChange = useCurrencyChange();
   return (
     <Screen title={t('tabs.Settings')}>
       <ScrollContent>
         <SettingsSection title={t('settings.formats')}>
-          <SettingRow
-            icon="translate"
-            title={t('settings.language')}
-            valueText={
-              LANGUAGES.find(({ tag }) => tag === language)?.nativeName ??
-              t('settings.systemLanguage')
-            }
-            dialog={LanguageDialog}
-            value={language}
-            onSelect={(tag) => void savePreferences({ language: tag })}
+          <LanguageRow
+            value={settings.language}
+            onSelect={(language) => void savePreferences({ language })}
+          />
+          <CurrencyRow value={settings.currencyCode} onSelect={requestCurrencyChange} />
+          <NumberStyleRow
+            value={settings.numberStyle}
+            onSelect={(numberStyle) => void savePreferences({ numberStyle })}
+          />
+          <DateFormatRow
+            value={settings.dateFormat}
+            onSelect={(dateFormat) => void savePreferences({ dateFormat })}
           />
         </SettingsSection>
         <SettingsSection title={t('settings.business')}>
           <ListRow
             icon="card-account-details-outline"
             title={t('businessDetails.title')}
-            subtitle={businessName ?? t('businessDetails.purpose')}
+            subtitle={settings.businessName ?? t('businessDetails.purpose')}
             onPress={() => navigation.navigate('BusinessDetails')}
           />
+          <FinancialYearRow
+            value={settings.financialYearStart}
+            onSelect={(financialYearStart) => void savePreferences({ financialYearStart })}
+          />
         </SettingsSection>
+        <PlanSection />
         <RecordsSection />
-        <Notice message={t('settings.noAdvice')} />
+        <AppNotices />
       </ScrollContent>
     </Screen>
   );

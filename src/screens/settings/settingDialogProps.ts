@@ -1,6 +1,0 @@
-export interface SettingDialogProps<Value> {
-  value: Value;
-  /** Called after `onDismiss`. */
-  onSelect: (value: Value) => void;
-  onDismiss: () => void;
-}
