@@ -1,6 +1,6 @@
 import { BlobReader, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import type { ArchivePort } from '../../src/ports/archives';
-import type { FilePort } from '../../src/ports/files';
+import { splitPath, type FilePort } from '../../src/ports/files';
 import { throwIfAborted, type TaskOptions } from '../../src/values/task';
 
 /** Streaming file access, which FilePort does not offer. */
@@ -18,6 +18,7 @@ const CODEC_OPTIONS = { useWebWorkers: false };
 const UNSAFE_ENTRY_PATH = /^[/\\]|(^|[/\\])\.\.([/\\]|$)/;
 
 async function listSourceFiles(files: FilePort, directory: string, prefix = '') {
+  if (!(await files.exists(directory))) throw new Error(`Missing source: directory=${directory}`);
   const sourceFiles: SourceFile[] = [];
   for (const { name, isDirectory } of await files.listDirectory(directory)) {
     const path = `${directory}/${name}`;
@@ -37,6 +38,7 @@ async function processItems<Item>(
     await processItem(item);
     onProgress?.((index + 1) / items.length);
   }
+  throwIfAborted(signal);
 }
 
 /** ArchivePort on zip.js, for the browser and for Node. Memory use is independent of file size. */
@@ -72,11 +74,17 @@ export function createZipArchives(files: FilePort, streams: FileStreams): Archiv
     },
 
     async extractZip(zipPath, targetDirectory, options = {}) {
-      await processItems(await readEntries(zipPath), options, async (entry) => {
+      const { entryPaths } = options;
+      const entries = (await readEntries(zipPath)).filter(
+        (entry) => entryPaths?.includes(entry.filename) ?? true,
+      );
+      if (entryPaths && entries.length === 0)
+        throw new Error(`No such zip entry: entryPaths=${entryPaths.join()}`);
+      await processItems(entries, options, async (entry) => {
         if (UNSAFE_ENTRY_PATH.test(entry.filename))
           throw new Error(`Zip entry escapes targetDirectory: path=${entry.filename}`);
         const path = `${targetDirectory}/${entry.filename}`;
-        await files.makeDirectory(path.slice(0, path.lastIndexOf('/')));
+        await files.makeDirectory(splitPath(path).parentPath);
         if (!entry.directory)
           await entry.getData(await streams.createWritable(path), { checkCrc32: true });
       });

@@ -1,4 +1,6 @@
-export type ProductId = 'monthly' | 'yearly' | 'lifetime';
+export const PRODUCT_IDS = ['monthly', 'yearly', 'lifetime'] as const;
+
+export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export interface Product {
   id: ProductId;

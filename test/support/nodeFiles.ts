@@ -25,6 +25,10 @@ export function createNodeFiles(rootDirectory) {
       fs.renameSync(sourcePath, targetPath);
     },
     readBytes: async (path) => new Uint8Array(fs.readFileSync(path)),
+    async readLeadingBytes(path, maxByteCount) {
+      const chunks = await fs.createReadStream(path, { end: maxByteCount - 1 }).toArray();
+      return new Uint8Array(Buffer.concat(chunks));
+    },
     readText: async (path) => fs.readFileSync(path, 'utf8'),
     writeText: async (path, text) => fs.writeFileSync(path, text),
     appendText: async (path, text) => fs.appendFileSync(path, text),

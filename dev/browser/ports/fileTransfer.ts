@@ -1,4 +1,5 @@
-import { readFile, splitPath } from './opfs';
+import { splitPath } from '../../../src/ports/files';
+import { readFile } from './opfs';
 
 // Transfers between the user's disk and the origin private file system.
 

@@ -1,13 +1,6 @@
 import { toHex } from '@exodus/bytes/hex.js';
-import type { DirectoryEntry, FilePort } from '../../../src/ports/files';
-import {
-  catchNotFound,
-  getDirectoryHandle,
-  getFileHandle,
-  readFile,
-  splitPath,
-  writeFile,
-} from './opfs';
+import { splitPath, type DirectoryEntry, type FilePort } from '../../../src/ports/files';
+import { catchNotFound, getDirectoryHandle, getFileHandle, readFile, writeFile } from './opfs';
 
 async function listDirectory(path: string): Promise<DirectoryEntry[]> {
   const directory = await catchNotFound(getDirectoryHandle(path));
@@ -56,6 +49,8 @@ export const browserFiles: FilePort = {
     await removePath(sourcePath);
   },
   readBytes: async (path) => new Uint8Array(await (await readFile(path)).arrayBuffer()),
+  readLeadingBytes: async (path, maxByteCount) =>
+    new Uint8Array(await (await readFile(path)).slice(0, maxByteCount).arrayBuffer()),
   readText: async (path) => (await readFile(path)).text(),
   async appendText(path, text) {
     const handle = await getFileHandle(path, { create: true });

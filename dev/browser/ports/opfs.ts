@@ -1,9 +1,6 @@
-// Path-based access to the origin private file system.
+import { splitPath } from '../../../src/ports/files';
 
-export function splitPath(path: string) {
-  const separatorIndex = path.lastIndexOf('/');
-  return { parentPath: path.slice(0, separatorIndex), name: path.slice(separatorIndex + 1) };
-}
+// Path-based access to the origin private file system.
 
 export async function getDirectoryHandle(path: string, options?: { create: boolean }) {
   let handle = await navigator.storage.getDirectory();
