@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { FormScrollView } from './FormScrollView';
 import { layout, SPACING } from './theme';
 
 /** The scrolling body of a Screen that is not a list. */
 export function ScrollContent({ children }: { children: ReactNode }) {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       contentContainerStyle={[
         layout.gutter,
         layout.stack,
@@ -15,7 +15,7 @@ export function ScrollContent({ children }: { children: ReactNode }) {
       ]}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 
