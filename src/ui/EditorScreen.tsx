@@ -10,7 +10,7 @@ import { layout } from './theme';
 
 interface EditorScreenProps<Form extends FieldValues> extends Pick<
   ScreenLayoutProps,
-  'title' | 'actions' | 'children'
+  'title' | 'subtitle' | 'actions' | 'children'
 > {
   editor: Editor<Form>;
   onSave: (values: Form) => Promise<void>;

@@ -8,7 +8,7 @@ import type { Action } from './Button';
 import { MessageBar } from './feedback/MessageBar';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
-import { layout, SPACING, useAppTheme } from './theme';
+import { layout, MAX_PINNED_FONT_SCALE, SPACING, useAppTheme } from './theme';
 
 export interface ScreenLayoutProps extends Omit<ScreenHeaderProps, 'onBack'> {
   /** Shown as a floating button. */
@@ -52,7 +52,7 @@ export function Screen({
               icon={mainAction.icon ?? 'plus'}
               label={mainAction.label}
               color={colors.onPrimary}
-              labelMaxFontSizeMultiplier={1.4}
+              labelMaxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
               onPress={() => mainAction.onPress()}
               style={[styles.floatingAction, { backgroundColor: colors.primary }]}
             />

@@ -5,10 +5,11 @@ import type { IconName } from './AppIcon';
 import { IconButton, type Action } from './Button';
 import { MenuDialog } from './dialogs/MenuDialog';
 import { Text } from './Text';
-import { SPACING } from './theme';
+import { MAX_PINNED_FONT_SCALE, SPACING } from './theme';
 
 export interface ScreenHeaderProps {
   title: string;
+  subtitle?: string;
   actions?: (Action & { icon: IconName })[];
   /** Listed behind the overflow button. */
   menuActions?: Action[];
@@ -19,6 +20,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   actions = [],
   menuActions,
   onClose,
@@ -32,15 +34,27 @@ export function ScreenHeader({
       {onBack && !onClose && (
         <IconButton icon="arrow-left" isDirectional label={t('common.back')} onPress={onBack} />
       )}
-      <Text
-        role="heading"
-        variant="titleLarge"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        style={[styles.title, !onBack && !onClose && styles.leadingTitle]}
-      >
-        {title}
-      </Text>
+      <View style={[styles.titles, !onBack && !onClose && styles.leadingTitles]}>
+        <Text
+          role="heading"
+          variant="titleLarge"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="bodyMedium"
+            tone="primary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       {actions.map((action) => (
         <IconButton key={action.label} {...action} />
       ))}
@@ -60,6 +74,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
-  title: { flex: 1, fontWeight: '500', paddingHorizontal: SPACING.xs },
-  leadingTitle: { paddingHorizontal: SPACING.md },
+  title: { fontWeight: '500' },
+  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  leadingTitles: { paddingHorizontal: SPACING.md },
 });

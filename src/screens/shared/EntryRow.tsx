@@ -6,6 +6,7 @@ import type { IconName } from '../../ui/AppIcon';
 import { joinDetails, ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import type { EntryType } from '../../values/enums';
+import { MILLI_PER_UNIT } from '../../values/quantity';
 
 export const ENTRY_ICONS: Record<EntryType, IconName> = {
   income: 'file-document-outline',
@@ -21,7 +22,9 @@ export function EntryRow({ entry, showsJob }: { entry: EntryListItem; showsJob?:
 
   const typeName = t(`entryType.${type}`);
   const title = entry.description ?? entry.category ?? typeName;
+  const isSingleItem = type === 'material' && quantityMilli === MILLI_PER_UNIT;
   const pricing =
+    !isSingleItem &&
     quantityMilli !== null &&
     unitCostMinor !== null &&
     t(type === 'material' ? 'entries.quantityTimesCost' : 'entries.hoursTimesRate', {
