@@ -12,6 +12,7 @@ import { projectScreens } from '../screens/projects/screens';
 import { reportScreens } from '../screens/reports/screens';
 import { settingsScreens } from '../screens/settings/screens';
 import { sharingScreens } from '../screens/sharing/screens';
+import { renderScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -31,7 +32,10 @@ const SCREENS: ScreenRegistry = {
 export function StackNavigator() {
   const { onboarded } = useSettings();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderScreenErrorBoundary}
+    >
       {onboarded ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (

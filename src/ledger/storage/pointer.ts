@@ -1,4 +1,4 @@
-import type { FilePort } from '../../ports/files';
+import { splitPath, type FilePort } from '../../ports/files';
 
 // The pointer is an empty file named active.<sequence>.<active name>[.<replaced name>], and the
 // highest sequence wins. Its whole state is in its name, so creating it is an atomic switch.
@@ -43,8 +43,8 @@ export async function writePointer(
   { activeDirectory, replacedDirectory }: LedgerSelection,
 ): Promise<void> {
   const sequence = ((await readPointer(files))?.sequence ?? 0) + 1;
-  const names = [activeDirectory, replacedDirectory].flatMap(
-    (directory) => directory?.split('/').at(-1) ?? [],
+  const names = [activeDirectory, replacedDirectory].flatMap((directory) =>
+    directory === null ? [] : splitPath(directory).name,
   );
   const path = `${files.dataDirectory}/active.${sequence}.${names.join('.')}`;
   try {

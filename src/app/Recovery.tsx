@@ -1,0 +1,22 @@
+import { RecoveryScreen, type RecoveryScreenProps } from '../screens/backup/RecoveryScreen';
+import { OverlayHost } from '../ui/dialogs/OverlayHost';
+import { LocalizationProvider } from './LocalizationProvider';
+
+// The user's settings are in the ledger that cannot be read. This screen shows no amounts.
+const FALLBACK_SETTINGS = {
+  language: 'system',
+  dateFormat: 'system',
+  numberStyle: 'system',
+  currencyCode: 'USD',
+  minorDigits: 2,
+} as const;
+
+export function Recovery(props: RecoveryScreenProps) {
+  return (
+    <LocalizationProvider settings={FALLBACK_SETTINGS}>
+      <OverlayHost>
+        <RecoveryScreen {...props} />
+      </OverlayHost>
+    </LocalizationProvider>
+  );
+}

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { usePorts } from '../../hooks/contexts';
+import { useTask } from '../../hooks/useTask';
+import { recoverFromBackup, shareLedgerFiles } from '../../ledger/backup/recovery';
+import { Card } from '../../ui/Card';
+import { ProgressDialog } from '../../ui/dialogs/ProgressDialog';
+import { ListRow } from '../../ui/ListRow';
+import { Notice } from '../../ui/Notice';
+import { ScreenHeader } from '../../ui/ScreenHeader';
+import { ScrollContent } from '../../ui/ScrollContent';
+import { Text } from '../../ui/Text';
+import { layout, SPACING } from '../../ui/theme';
+import { describeFatalError } from './errorText';
+import { BackupPreview, RestoreControls } from './RestoreControls';
+import { useAction } from './useAction';
+import { useRestoreFlow } from './useRestoreFlow';
+
+export interface RecoveryScreenProps {
+  error: unknown;
+  onReopen: () => void;
+}
+
+function RecoveryOptions({ error, onReopen }: RecoveryScreenProps) {
+  const { t } = useTranslation();
+  const ports = usePorts();
+  const task = useTask();
+  const { runAction, errorText } = useAction();
+  const shareFiles = () => task.runTask((options) => shareLedgerFiles(ports, options));
+  return (
+    <>
+      <Text>{describeFatalError(t, error)}</Text>
+      <Card isList>
+        <ListRow icon="refresh" title={t('common.retry')} onPress={onReopen} />
+        <ListRow
+          icon="share-variant-outline"
+          title={t('recovery.share')}
+          subtitle={t('recovery.shareHint')}
+          onPress={() => runAction(shareFiles)}
+        />
+      </Card>
+      {errorText !== null && <Notice isError message={errorText} />}
+      <ProgressDialog title={t('recovery.preparing')} task={task} />
+    </>
+  );
+}
+
+/** Shown in place of the navigator, so it has neither a ledger nor navigation. */
+export function RecoveryScreen({ error, onReopen }: RecoveryScreenProps) {
+  const { t } = useTranslation();
+  const { files } = usePorts();
+  const flow = useRestoreFlow((backup) => recoverFromBackup(files, backup).then(onReopen));
+  return (
+    <SafeAreaView style={[layout.fill, layout.contentColumn]}>
+      <ScreenHeader title={flow.backup ? t('restore.title') : t('recovery.title')} />
+      <ScrollContent>
+        {flow.backup ? (
+          <BackupPreview backup={flow.backup} />
+        ) : (
+          <RecoveryOptions error={error} onReopen={onReopen} />
+        )}
+      </ScrollContent>
+      <View style={[layout.gutter, styles.footer]}>
+        <RestoreControls flow={flow} pickLabel={t('restore.title')} />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingVertical: SPACING.sm, gap: SPACING.sm },
+});

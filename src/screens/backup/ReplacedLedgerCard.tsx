@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLedger, usePorts } from '../../hooks/contexts';
+import { useFeedback } from '../../hooks/useFeedback';
+import { deleteReplacedLedger, swapReplacedLedger } from '../../ledger/backup/replacedLedger';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Notice } from '../../ui/Notice';
+import { Text } from '../../ui/Text';
+import { layout } from '../../ui/theme';
+import { BusyOverlay } from './BusyOverlay';
+import { useAction } from './useAction';
+
+export function ReplacedLedgerCard({ onDeleted }: { onDeleted: () => void }) {
+  const { t } = useTranslation();
+  const ledger = useLedger();
+  const ports = usePorts();
+  const { askConfirmation } = useFeedback();
+  const { runAction, isPending, errorText } = useAction();
+
+  async function confirmSwap() {
+    const isConfirmed = await askConfirmation({
+      title: t('replacedData.bringBackTitle'),
+      message: t('replacedData.bringBackMessage'),
+      confirmLabel: t('replacedData.bringBack'),
+    });
+    if (isConfirmed) runAction(() => swapReplacedLedger(ledger, ports));
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await askConfirmation({
+      title: t('replacedData.deleteTitle'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) runAction(() => ledger.read(deleteReplacedLedger).then(onDeleted));
+  }
+
+  return (
+    <Card label={t('replacedData.title')}>
+      <Text role="heading" variant="titleMedium">
+        {t('replacedData.title')}
+      </Text>
+      <Text tone="muted">{t('replacedData.explanation')}</Text>
+      {errorText !== null && <Notice isError message={errorText} />}
+      <View style={layout.wrapRow}>
+        <Button
+          mode="tonal"
+          label={t('replacedData.bringBack')}
+          onPress={() => void confirmSwap()}
+        />
+        <Button isDestructive label={t('common.delete')} onPress={() => void confirmDeletion()} />
+      </View>
+      {isPending && <BusyOverlay label={t('common.loading')} />}
+    </Card>
+  );
+}
