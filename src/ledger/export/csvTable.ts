@@ -1,12 +1,11 @@
 import { sql, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
 import { isInList } from '../../db/expressions';
 import type { ReadContext } from '../context';
-import { requireRow } from '../records';
 import { formatCell, type CellType, type CellValue, type CsvFormat } from './csvCells';
+import { BYTE_ORDER_MARK } from './outputDirectory';
+import { selectKeys, splitIntoChunks, type RowKey } from './selectKeys';
 
-const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
-const ROWS_PER_CHUNK = 1000;
 
 export type CsvColumn = [header: string, type: CellType, expression: SQLWrapper];
 
@@ -27,18 +26,13 @@ export interface CsvTable {
 export interface CsvSelection {
   table: CsvTable;
   /** The key of every row, in file order. */
-  keys: (string | number)[];
+  keys: RowKey[];
 }
 
-/** Reads keys only, as one JSON value: a result row per key would take ten times the memory. */
-export async function selectCsvRows({ db }: ReadContext, table: CsvTable): Promise<CsvSelection> {
-  const { keysJson } = requireRow(
-    await db
-      .select({ keysJson: sql<string>`json_group_array(${table.key} order by ${table.orderBy})` })
-      .from(sql`${table.source}`)
-      .where(table.condition),
-  );
-  return { table, keys: JSON.parse(keysJson) as CsvSelection['keys'] };
+export async function selectCsvRows(context: ReadContext, table: CsvTable): Promise<CsvSelection> {
+  const keyQuery = sql`select ${table.key} as row_key from ${table.source}
+    where ${table.condition ?? sql`true`} order by ${table.orderBy}`;
+  return { table, keys: await selectKeys(context, keyQuery) };
 }
 
 function readRows({ db }: ReadContext, { table, keys }: CsvSelection): Promise<CellValue[][]> {
@@ -54,7 +48,7 @@ interface CsvFileOptions {
   onChunkWritten: (rowCount: number) => Promise<void>;
 }
 
-/** Holds at most ROWS_PER_CHUNK rows in memory. */
+/** Holds one chunk of rows in memory at a time. */
 export async function writeCsvFile(
   context: ReadContext,
   { table, keys }: CsvSelection,
@@ -67,11 +61,8 @@ export async function writeCsvFile(
     joinCells(cellTypes.map((type, index) => formatCell(row[index] ?? null, type, format)));
 
   await context.files.writeText(path, BYTE_ORDER_MARK + joinCells(headers));
-  for (let start = 0; start < keys.length; start += ROWS_PER_CHUNK) {
-    const rows = await readRows(context, {
-      table,
-      keys: keys.slice(start, start + ROWS_PER_CHUNK),
-    });
+  for (const chunk of splitIntoChunks(keys)) {
+    const rows = await readRows(context, { table, keys: chunk });
     await context.files.appendText(path, rows.map(formatRow).join(''));
     await onChunkWritten(rows.length);
   }

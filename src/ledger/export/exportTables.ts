@@ -1,9 +1,9 @@
-import { and, eq, exists, or, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { isWithinRange, sumStoredTotals } from '../../db/expressions';
 import { clients, dailyTotals, entries, jobs, notes, photoRefs, projects } from '../../db/schema';
 import type { DayRange } from '../../values/period';
 import type { ReadContext } from '../context';
-import { matchesJobFilter } from '../jobs/list';
+import { matchesJobActivity } from '../summaries/jobActivity';
 import {
   CLIENT_COLUMNS,
   ENTRY_COLUMNS,
@@ -19,16 +19,6 @@ import type { CsvTable } from './csvTable';
 const CLIENT_AND_PROJECT_JOINS = sql`
   join ${clients} on ${clients.id} = ${jobs.clientId}
   left join ${projects} on ${projects.id} = ${jobs.projectId}`;
-
-/** A job also matches through its entries, so that every exported job_id is in the jobs file. */
-function matchesExportedJob({ db, today }: ReadContext, range: DayRange): SQL | undefined {
-  const isScheduledInRange = matchesJobFilter({ range }, today);
-  const entriesInRange = db
-    .select({ date: entries.date })
-    .from(entries)
-    .where(and(eq(entries.jobId, jobs.id), isWithinRange(entries.date, range)));
-  return isScheduledInRange && or(isScheduledInRange, exists(entriesInRange));
-}
 
 function defineJobChildTable(source: typeof entries | typeof notes | typeof photoRefs) {
   return {
@@ -56,7 +46,7 @@ function selectMonthlyTotals({ db }: ReadContext, range: DayRange) {
 
 /** Returns every file of the zip. `entries`, `jobs` and `clients` can also be exported alone. */
 export function defineExportTables(context: ReadContext, range: DayRange) {
-  const jobCondition = matchesExportedJob(context, range);
+  const jobCondition = matchesJobActivity(context, range);
   const exportedJobIds = context.db.select({ id: jobs.id }).from(jobs).where(jobCondition);
   const entryTable = {
     ...defineJobChildTable(entries),

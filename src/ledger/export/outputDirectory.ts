@@ -1,5 +1,8 @@
 import type { Ports } from '../../ports';
 
+/** Without it, Excel and some text viewers do not read a file as UTF-8. */
+export const BYTE_ORDER_MARK = '\ufeff';
+
 /** A file in the cache directory, ready for SharePort.shareFile. */
 export interface OutputFile {
   path: string;

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useEntitlement, useSettings } from '../../hooks/contexts';
+import { useGate } from '../../hooks/useGate';
+import { usePeriodRange } from '../../hooks/usePeriodRange';
+import { getStatement } from '../../ledger/statements/queries';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { joinDetails, ListRow } from '../../ui/ListRow';
+import { PeriodSelector } from '../../ui/PeriodSelector';
+import { layout } from '../../ui/theme';
+import type { Period } from '../../values/period';
+import { prepareStatementPdf } from './documents/prepareDocuments';
+import { createStatementText } from './documents/statementText';
+import { ShareScreen } from './ShareScreen';
+import { TextPreview } from './TextPreview';
+import { useShareTask } from './useShareTask';
+import { useTextDocument } from './useTextDocument';
+
+export function StatementScreen({ route, navigation }: ScreenProps<'Statement'>) {
+  const { t } = useTranslation();
+  const { isPro } = useEntitlement();
+  const { businessName, businessContact, paymentDetails } = useSettings();
+  const runGated = useGate();
+  const [period, setPeriod] = useState<Period>({ kind: 'all_time' });
+  const range = usePeriodRange(period);
+  const scope = 'clientId' in route.params ? { ...route.params, range } : route.params;
+  const statement = useTextDocument(getStatement, scope, createStatementText);
+  const { task, shareContent } = useShareTask();
+
+  const hasBusinessDetails = Boolean(businessName || businessContact || paymentDetails);
+  const openBusinessDetails = () => navigation.navigate('BusinessDetails');
+  const sharePdf = () =>
+    runGated('statementPdf', () =>
+      shareContent((services, options) => prepareStatementPdf(services, scope, options)),
+    );
+
+  return (
+    <ShareScreen
+      title={t('statement.title')}
+      task={task}
+      shareLabel={t('statement.shareText')}
+      onShare={() => shareContent(statement.prepareContent)}
+      secondaryButton={
+        <Button
+          mode="tonal"
+          icon={isPro ? 'file-pdf-box' : 'lock-outline'}
+          label={joinDetails([t('statement.sharePdf'), !isPro && t('common.pro')])}
+          style={layout.grow}
+          onPress={sharePdf}
+        />
+      }
+    >
+      {'clientId' in scope && (
+        <View style={layout.row}>
+          <PeriodSelector period={period} onChange={setPeriod} />
+        </View>
+      )}
+      {!hasBusinessDetails && (
+        <Card isList>
+          <ListRow
+            icon="store-plus-outline"
+            title={t('statement.addBusinessDetails')}
+            subtitle={t('statement.addBusinessDetailsHint')}
+            onPress={openBusinessDetails}
+          />
+        </Card>
+      )}
+      <TextPreview result={statement.preview} />
+    </ShareScreen>
+  );
+}

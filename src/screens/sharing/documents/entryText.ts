@@ -1,0 +1,60 @@
+import type { Localization } from '../../../i18n/localization';
+import type { EntryLine } from '../../../ledger/summaries/entryLines';
+import { negateMinor, type Minor } from '../../../values/money';
+import { createTextFormatter, joinParts, type TextPart } from './plainText';
+
+export function describePricing(
+  { t, formatQuantity, formatMoney }: Localization,
+  {
+    type,
+    quantityMilli,
+    unitCostMinor,
+  }: Pick<EntryLine, 'type' | 'quantityMilli' | 'unitCostMinor'>,
+): string | null {
+  if (quantityMilli === null || unitCostMinor === null) return null;
+  return t(type === 'material' ? 'entries.quantityTimesCost' : 'entries.hoursTimesRate', {
+    quantity: formatQuantity(quantityMilli),
+    price: formatMoney(unitCostMinor),
+  });
+}
+
+/** Names an income or payment entry as the client sees it. */
+export function describeTypeForClient({ t }: Localization, { type, isRefund }: EntryLine): string {
+  if (type === 'income') return t(isRefund ? 'statement.discount' : 'statement.charge');
+  return t(isRefund ? 'entries.refund' : 'entryType.payment');
+}
+
+/** Presents a negative balance as a positive amount paid in advance. */
+export function describeBalanceForClient({ t }: Localization, balance: Minor) {
+  if (balance < 0) return { label: t('totals.paidInAdvance'), amount: negateMinor(balance) };
+  return { label: t(balance > 0 ? 'statement.balanceDue' : 'totals.balance'), amount: balance };
+}
+
+/** Each function returns the lines of one entry. `jobNames` identifies the entry's job. */
+export function createEntryFormatter(localization: Localization) {
+  const { t, formatDay, formatMoney } = localization;
+  const { formatUserText } = createTextFormatter(localization);
+
+  const formatEntry = (line: EntryLine, typeName: string, userTexts: TextPart[]) => [
+    joinParts([formatDay(line.date), typeName, formatMoney(line.signedMinor)]),
+    joinParts([
+      ...userTexts.map(formatUserText),
+      describePricing(localization, line),
+      formatUserText(line.reference),
+    ]),
+  ];
+
+  return {
+    formatClientEntry(line: EntryLine, jobNames: TextPart[] = []): string[] {
+      const typeName = describeTypeForClient(localization, line);
+      return formatEntry(line, typeName, [...jobNames, line.description]);
+    },
+    formatFullEntry(line: EntryLine, jobNames: TextPart[] = []): string[] {
+      const typeName = joinParts([
+        t(`entryType.${line.type}`),
+        line.isRefund && t('entries.refund'),
+      ]);
+      return formatEntry(line, typeName, [...jobNames, line.description, line.category]);
+    },
+  };
+}
