@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { entries } from '../../db/schema';
 import type { ReadContext } from '../context';
 
@@ -16,13 +16,18 @@ export async function resolveCategory(
   typedCategory: string,
   previousCategory?: string | null,
 ): Promise<string> {
+  const [exactMatch] = await db
+    .select({ category: entries.category })
+    .from(entries)
+    .where(eq(entries.category, typedCategory))
+    .limit(1);
+  if (exactMatch) return typedCategory;
+
   const rows = await db
     .selectDistinct({ category: entries.category })
     .from(entries)
     .where(isNotNull(entries.category));
   const categories = rows.flatMap((row) => row.category ?? []);
-  if (categories.includes(typedCategory)) return typedCategory;
-
   const typedKey = toCategoryKey(typedCategory);
   const match = categories.find(
     (category) => category !== previousCategory && toCategoryKey(category) === typedKey,

@@ -34,7 +34,7 @@ export const photoSchema = z
     ({ image, caption, referenceLabel }) => image.kind !== 'none' || caption || referenceLabel,
     {
       path: ['caption'],
-      message: encodeFieldError({ code: 'required' }),
+      message: encodeFieldError({ code: 'photoIsEmpty' }),
     },
   );
 

@@ -6,6 +6,8 @@ import type { ImageValue } from './form';
 export async function storeImageFile(context: WriteContext, sourcePath: string): Promise<string> {
   const fileName = `${context.createId()}.jpg`;
   const targetPath = getPhotoPath(context.directory, fileName);
+  // Registered first, because a failed copy can leave a partial file.
+  context.runAfterRollback(() => context.files.removePath(targetPath));
   await context.files.copyFile(sourcePath, targetPath);
   return fileName;
 }

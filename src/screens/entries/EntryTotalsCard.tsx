@@ -1,16 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEntitlement } from '../../hooks/contexts';
 import { HeadlineAmount } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { AmountRow } from '../../ui/ValueRow';
 import { ENTRY_TYPES, type EntryType } from '../../values/enums';
-import { calculateBalance, calculateCosts, type Totals } from '../../values/totals';
+import {
+  calculateBalance,
+  calculateCosts,
+  calculateMargin,
+  type Totals,
+} from '../../values/totals';
 
 /** Returns the one figure that entries of `types` add up to, or null if they have no common sum. */
-function getHeadline(types: EntryType[], totals: Totals) {
+function getHeadline(types: EntryType[], totals: Totals, isPro: boolean) {
   const [firstType] = types;
   if (firstType && types.length === 1) return { name: firstType, amount: totals[firstType] };
+  if (isPro && types.length === 3 && !types.includes('payment')) {
+    return { name: 'margin', amount: calculateMargin(totals) } as const;
+  }
   if (types.length !== 2) return null;
   if (types.includes('income') && types.includes('payment')) {
     return { name: 'incomeMinusPayments', amount: calculateBalance(totals) } as const;
@@ -29,8 +38,9 @@ export function EntryTotalsCard({
   totals: Totals;
 }) {
   const { t } = useTranslation();
+  const { isPro } = useEntitlement();
   const listedTypes = ENTRY_TYPES.filter((type) => types.length === 0 || types.includes(type));
-  const headline = getHeadline(listedTypes, totals);
+  const headline = getHeadline(listedTypes, totals, isPro);
   return (
     <Card label={t('totals.title')}>
       {headline && (

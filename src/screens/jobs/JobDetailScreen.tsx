@@ -1,48 +1,45 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useToday } from '../../hooks/contexts';
 import { useCreateActions } from '../../hooks/useCreateActions';
+import { useGate } from '../../hooks/useGate';
 import { useRead } from '../../hooks/useRead';
-import { getJobDetail, isJobOverdue, type JobDetail } from '../../ledger/jobs/queries';
-import { useStackNavigation, type ScreenProps } from '../../navigation/routes';
-import { OverdueBadge } from '../../ui/Badge';
+import { getJobDetail, type JobDetail } from '../../ledger/jobs/queries';
+import { useStackNavigation, type JobTab, type ScreenProps } from '../../navigation/routes';
+import type { Action } from '../../ui/Button';
 import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { layout } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { TabStrip } from '../../ui/TabStrip';
+import { JobNotesTab } from '../notes/JobNotesTab';
+import { JobPhotosTab } from '../photos/JobPhotosTab';
 import { JobEntriesTab } from './JobEntriesTab';
-import { StatusSwitcher } from './StatusSwitcher';
+import { JobHeader } from './JobHeader';
 import { useJobMenuActions } from './useJobMenuActions';
 
-function JobHeader({ job }: { job: JobDetail }) {
-  const navigation = useStackNavigation();
-  const today = useToday();
-  return (
-    <View style={[layout.gutter, layout.splitRow]}>
-      <Touchable
-        role="link"
-        style={layout.shrink}
-        onPress={() => navigation.navigate('ClientDetail', { clientId: job.clientId })}
-      >
-        <Text variant="titleMedium" tone="primary">
-          {job.client.name}
-        </Text>
-      </Touchable>
-      <View style={[layout.wrapRow, layout.shrink]}>
-        {isJobOverdue(job, today) && <OverdueBadge />}
-        <StatusSwitcher job={job} />
-      </View>
-    </View>
-  );
-}
-
-function JobDetailView({ job }: { job: JobDetail }) {
+function useMainActions(jobId: string): Record<JobTab, Action> {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { openNewEntry } = useCreateActions();
+  const runGated = useGate();
+  return {
+    entries: { label: t('entries.add'), onPress: () => openNewEntry({ jobId }) },
+    notes: { label: t('notes.add'), onPress: () => navigation.navigate('NoteEditor', { jobId }) },
+    photos: {
+      label: t('photos.add'),
+      onPress: () => runGated('photo', () => navigation.navigate('PhotoEditor', { jobId })),
+    },
+  };
+}
+
+interface JobDetailViewProps {
+  job: JobDetail;
+  tab: JobTab;
+  onTabChange: (tab: JobTab) => void;
+}
+
+function JobDetailView({ job, tab, onTabChange }: JobDetailViewProps) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const menuActions = useJobMenuActions(job);
-  const createEntry = () => openNewEntry({ jobId: job.id });
+  const mainAction = useMainActions(job.id)[tab];
   return (
     <Screen
       title={job.title}
@@ -54,20 +51,37 @@ function JobDetailView({ job }: { job: JobDetail }) {
         },
       ]}
       menuActions={menuActions}
-      mainAction={{ label: t('entries.add'), onPress: createEntry }}
+      mainAction={mainAction}
     >
       <JobHeader job={job} />
-      <JobEntriesTab job={job} onCreate={createEntry} />
+      <TabStrip
+        tabs={[
+          { value: 'entries', label: t('entries.title') },
+          { value: 'notes', label: t('common.notes') },
+          { value: 'photos', label: t('photos.title') },
+        ]}
+        value={tab}
+        onChange={onTabChange}
+      />
+      {tab === 'entries' && <JobEntriesTab job={job} onCreate={mainAction.onPress} />}
+      {tab === 'notes' && <JobNotesTab jobId={job.id} onCreate={mainAction.onPress} />}
+      {tab === 'photos' && <JobPhotosTab jobId={job.id} onCreate={mainAction.onPress} />}
     </Screen>
   );
 }
 
-export function JobDetailScreen({ route }: ScreenProps<'JobDetail'>) {
+export function JobDetailScreen({ route: { params }, navigation }: ScreenProps<'JobDetail'>) {
   const { t } = useTranslation();
-  const result = useRead(getJobDetail, route.params.jobId);
+  const result = useRead(getJobDetail, params.jobId);
   return (
     <ReadView result={result} screenTitle={t('jobs.job')}>
-      {(job) => <JobDetailView job={job} />}
+      {(job) => (
+        <JobDetailView
+          job={job}
+          tab={params.tab ?? 'entries'}
+          onTabChange={(tab) => navigation.setParams({ tab })}
+        />
+      )}
     </ReadView>
   );
 }

@@ -1,23 +1,38 @@
-import { useLocalization } from '../../hooks/contexts';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { JobDetail } from '../../ledger/jobs/queries';
 import { useStackNavigation } from '../../navigation/routes';
 import { Card } from '../../ui/Card';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
+import { Text } from '../../ui/Text';
+import { layout, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { ContactRow } from '../shared/ContactRow';
 
+const COLLAPSED_LINE_COUNT = 2;
+
+function JobDescription({ description }: { description: string }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Touchable
+      aria-expanded={isExpanded}
+      style={[layout.gutter, styles.description]}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Text variant="bodyMedium" numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+        {description}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function JobDetailsCard({ job }: { job: JobDetail }) {
-  const { t, formatDay } = useLocalization();
   const navigation = useStackNavigation();
-  const { project, startDate, dueDate, siteAddress, description } = job;
-  const schedule = joinDetails([
-    startDate && t('jobs.startsOn', { date: formatDay(startDate) }),
-    dueDate && t('jobs.dueOn', { date: formatDay(dueDate) }),
-  ]);
-  if (!project && !schedule && !siteAddress && !description) return null;
+  const { project, siteAddress, description } = job;
+  if (!project && !siteAddress && !description) return null;
 
   return (
     <Card isList>
-      {schedule !== '' && <ListRow icon="calendar-outline" title={schedule} />}
       {project && (
         <ListRow
           icon="folder-outline"
@@ -26,9 +41,11 @@ export function JobDetailsCard({ job }: { job: JobDetail }) {
         />
       )}
       <ContactRow kind="address" value={siteAddress} />
-      {description && (
-        <ListRow icon="text" title={t('common.description')} subtitle={description} />
-      )}
+      {description !== null && <JobDescription description={description} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { paddingVertical: SPACING.sm },
+});

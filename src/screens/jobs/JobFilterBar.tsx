@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobFilter } from '../../ledger/jobs/list';
-import { Chip, ChipBar } from '../../ui/Chip';
+import { Chip } from '../../ui/Chip';
+import { ChipGroup } from '../../ui/ChipGroup';
 import { Dialog } from '../../ui/dialogs/Dialog';
 import { CheckboxRow } from '../../ui/fields/CheckboxField';
 import { joinDetails } from '../../ui/ListRow';
@@ -60,7 +61,7 @@ export function JobFilterBar({ filter, onChange }: JobFilterBarProps) {
   const { t } = useTranslation();
   const updateFilter = (changes: Partial<JobFilterState>) => onChange({ ...filter, ...changes });
   return (
-    <ChipBar>
+    <ChipGroup>
       <StatusFilterChip
         statuses={filter.statuses ?? []}
         onChange={(statuses) => updateFilter({ statuses })}
@@ -69,6 +70,12 @@ export function JobFilterBar({ filter, onChange }: JobFilterBarProps) {
         recordId={filter.clientId}
         onChange={(clientId) => updateFilter({ clientId, projectId: undefined })}
       />
+      <ProjectFilterChip
+        clientId={filter.clientId}
+        recordId={filter.projectId}
+        onChange={(projectId) => updateFilter({ projectId })}
+      />
+      <PeriodSelector period={filter.period} onChange={(period) => updateFilter({ period })} />
       <Chip
         role="checkbox"
         label={t('jobs.moneyOwed')}
@@ -81,12 +88,6 @@ export function JobFilterBar({ filter, onChange }: JobFilterBarProps) {
         isSelected={filter.isOverdue}
         onPress={() => updateFilter({ isOverdue: !filter.isOverdue })}
       />
-      <ProjectFilterChip
-        clientId={filter.clientId}
-        recordId={filter.projectId}
-        onChange={(projectId) => updateFilter({ projectId })}
-      />
-      <PeriodSelector period={filter.period} onChange={(period) => updateFilter({ period })} />
-    </ChipBar>
+    </ChipGroup>
   );
 }

@@ -1,17 +1,18 @@
 import { View } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { useEntitlement, useLocalization } from '../../hooks/contexts';
 import { useCreateActions } from '../../hooks/useCreateActions';
 import type { JobDetail } from '../../ledger/jobs/queries';
 import { useStackNavigation } from '../../navigation/routes';
 import { LockBadge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { AmountRow, ValueRow } from '../../ui/ValueRow';
 import { calculateMargin, calculateMarginPermille, type Totals } from '../../values/totals';
-import { TotalsCard } from '../shared/TotalsCard';
+import { BalanceHeadline } from '../shared/BalanceHeadline';
+import { JobMoneyBars } from './JobMoneyBars';
 
 function MarginRows({ totals }: { totals: Totals }) {
   const { t, formatPercent } = useLocalization();
@@ -55,8 +56,9 @@ export function JobTotalsCard({ job }: { job: JobDetail }) {
     openNewEntry({ jobId: job.id, type: 'payment', amountMinor: job.balanceMinor });
   const openStatement = () => navigation.navigate('Statement', { jobId: job.id });
   return (
-    <TotalsCard totals={job.totals}>
-      <Divider />
+    <Card label={t('totals.title')}>
+      <BalanceHeadline balance={job.balanceMinor} />
+      <JobMoneyBars job={job} />
       <HoursRow label={t('jobs.hoursCharged')} hoursMilli={job.hoursMilli.income} />
       <HoursRow label={t('jobs.hoursPaidFor')} hoursMilli={job.hoursMilli.expense} />
       <MarginRows totals={job.totals} />
@@ -76,6 +78,6 @@ export function JobTotalsCard({ job }: { job: JobDetail }) {
           />
         </View>
       )}
-    </TotalsCard>
+    </Card>
   );
 }

@@ -39,9 +39,9 @@ function JobList({ initialFilter }: { initialFilter?: Omit<JobFilter, 'range'> }
       actions={[{ icon: 'sort', label: t('jobs.sort.title'), onPress: () => setIsSortOpen(true) }]}
       mainAction={{ label: t('jobs.new'), onPress: openNewJob }}
     >
-      <JobFilterBar filter={filterState} onChange={setFilterState} />
       <PagedList
         result={result}
+        header={<JobFilterBar filter={filterState} onChange={setFilterState} />}
         renderRow={(job) => <JobRow job={job} />}
         emptyState={
           <EmptyState

@@ -1,13 +1,16 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../../hooks/contexts';
 import type { Editor } from '../../../hooks/useEditor';
-import { supportsHours, type EntryForm } from '../../../ledger/entries/form';
+import type { EntryDraft } from '../../../ledger/entries/draft';
+import { hasQuantity, parsePricing, type EntryForm } from '../../../ledger/entries/form';
 import { CheckboxField } from '../../../ui/fields/CheckboxField';
-import { ChoiceField } from '../../../ui/fields/ChoiceField';
+import { ChoiceInput } from '../../../ui/fields/ChoiceField';
 import { DateField } from '../../../ui/fields/DateField';
 import { MoreFields } from '../../../ui/fields/MoreFields';
 import { TextField } from '../../../ui/fields/TextField';
 import type { EntryType } from '../../../values/enums';
+import { formatAmountInput } from '../../../values/money';
+import { ImageInput } from '../../photos/ImageInput';
 import { CategoryField } from './CategoryField';
 import { DescriptionField } from './DescriptionField';
 import { JobField } from './JobField';
@@ -19,24 +22,45 @@ export interface EntryFieldProps {
 
 const TYPE_ORDER: EntryType[] = ['expense', 'material', 'income', 'payment'];
 
-export function EntryFields({ form, isNewEntry }: EntryFieldProps & { isNewEntry: boolean }) {
-  const { t } = useTranslation();
+export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDraft }) {
+  const { t, amountFormat } = useLocalization();
   const { control } = form;
-  const [type, isRefund, isHourly] = useWatch({ control, name: ['type', 'isRefund', 'isHourly'] });
+  const { storedEntry, receiptFileName } = draft;
+  const [type, isRefund, isHourly, receipt] = useWatch({
+    control,
+    name: ['type', 'isRefund', 'isHourly', 'receipt'],
+  });
   const typeOptions = TYPE_ORDER.map((value) => ({ value, label: t(`entryType.${value}`) }));
+  const hourlyField = (
+    <CheckboxField control={control} name="isHourly" label={t('entries.hourly')} />
+  );
+  const isHourlyExpense = isHourly && type === 'expense';
+
+  /** If `nextType` has no quantity, the line total becomes its amount. */
+  function changeType(nextType: EntryType) {
+    const pricing = parsePricing(form.getValues(), amountFormat, storedEntry);
+    const dropsQuantity =
+      hasQuantity({ type, isHourly }) && !hasQuantity({ type: nextType, isHourly });
+    if (dropsQuantity && pricing.ok) {
+      form.setValue('amount', formatAmountInput(pricing.value.amountMinor, amountFormat));
+      form.setValue('quantity', '1');
+    }
+    if (dropsQuantity) form.clearErrors('quantity');
+    form.setValue('type', nextType, { shouldDirty: true });
+  }
 
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="type"
+      <ChoiceInput
         label={t('entries.type')}
         hint={t(`entries.typeHint.${type}`)}
         options={typeOptions}
+        value={type}
+        onSelect={changeType}
       />
-      <PricingFields form={form} />
-      <JobField form={form} />
-      {isNewEntry && type === 'income' && !isRefund && (
+      <PricingFields form={form} storedEntry={storedEntry} />
+      {type === 'income' && hourlyField}
+      {!storedEntry && type === 'income' && !isRefund && (
         <CheckboxField
           control={control}
           name="isPaidNow"
@@ -44,13 +68,18 @@ export function EntryFields({ form, isNewEntry }: EntryFieldProps & { isNewEntry
           hint={t('entries.paidNowHint')}
         />
       )}
+      <JobField form={form} />
       <DescriptionField form={form} />
       <CategoryField form={form} />
       <DateField control={control} name="date" label={t('common.date')} />
-      <MoreFields hasValue={isRefund || isHourly || form.getValues().reference !== ''}>
-        {supportsHours(type) && (
-          <CheckboxField control={control} name="isHourly" label={t('entries.hourly')} />
-        )}
+      <ImageInput
+        label={t('entries.receipt')}
+        image={receipt ?? { kind: 'none' }}
+        checksLimit={!receiptFileName}
+        onChange={(image) => form.setValue('receipt', image, { shouldDirty: true })}
+      />
+      <MoreFields hasValue={isRefund || isHourlyExpense || form.getValues().reference !== ''}>
+        {type === 'expense' && hourlyField}
         <CheckboxField
           control={control}
           name="isRefund"

@@ -2,20 +2,24 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../hooks/contexts';
 import { hasQuantity, parsePricing } from '../../../ledger/entries/form';
+import type { Entry } from '../../../ledger/entries/queries';
 import { AmountField } from '../../../ui/fields/AmountField';
 import { TextField } from '../../../ui/fields/TextField';
 import { SPACING } from '../../../ui/theme';
 import { AmountRow } from '../../../ui/ValueRow';
 import type { EntryFieldProps } from './EntryFields';
 
-export function PricingFields({ form: { control } }: EntryFieldProps) {
+export function PricingFields({
+  form: { control },
+  storedEntry,
+}: EntryFieldProps & { storedEntry?: Entry }) {
   const { t, amountFormat } = useLocalization();
   const [type, isHourly, amount, quantity] = useWatch({
     control,
     name: ['type', 'isHourly', 'amount', 'quantity'],
   });
   const showsQuantity = hasQuantity({ type, isHourly });
-  const pricing = parsePricing({ type, isHourly, amount, quantity }, amountFormat);
+  const pricing = parsePricing({ type, isHourly, amount, quantity }, amountFormat, storedEntry);
   const unitPriceLabel = type === 'material' ? t('entries.unitCost') : t('entries.hourlyRate');
   const quantityLabel = type === 'material' ? t('entries.quantity') : t('entries.hours');
 
@@ -27,7 +31,7 @@ export function PricingFields({ form: { control } }: EntryFieldProps) {
             control={control}
             name="amount"
             label={showsQuantity ? unitPriceLabel : t('entries.amount')}
-            autoFocus
+            autoFocus={!storedEntry}
             style={styles.input}
           />
         </View>
