@@ -1,10 +1,11 @@
+import { entries } from '../../db/schema';
 import { addDays, type Day } from '../../values/day';
 import { sumMinor, ZERO_MINOR, type Minor } from '../../values/money';
 import { UNBOUNDED_RANGE, type DayRange } from '../../values/period';
 import { calculateBalance } from '../../values/totals';
 import { getClient, type Client } from '../clients/queries';
 import type { ReadContext } from '../context';
-import type { EntryFilter } from '../entries/filter';
+import { matchesEntryFilter, type EntryFilter } from '../entries/filter';
 import { getEntryTotals } from '../entries/totals';
 import { getJob, type Job } from '../jobs/queries';
 import { getSettings, type Settings } from '../settings/queries';
@@ -26,6 +27,17 @@ export interface Statement {
   listing: EntryListing;
 }
 
+function toEntryFilter(scope: StatementScope): EntryFilter {
+  return { ...scope, types: CLIENT_ENTRY_TYPES };
+}
+
+export async function countStatementLines(
+  context: ReadContext,
+  scope: StatementScope,
+): Promise<number> {
+  return context.db.$count(entries, matchesEntryFilter(context, toEntryFilter(scope)));
+}
+
 async function resolveScope(context: ReadContext, scope: StatementScope) {
   if ('clientId' in scope) return { ...scope, job: null };
   const job = await getJob(context, scope.jobId);
@@ -43,7 +55,7 @@ export async function getStatement(
   scope: StatementScope,
 ): Promise<Statement> {
   const { clientId, range, job } = await resolveScope(context, scope);
-  const filter = { ...scope, types: CLIENT_ENTRY_TYPES };
+  const filter = toEntryFilter(scope);
   const openingBalance = await getOpeningBalance(context, filter);
   const totals = await getEntryTotals(context, filter);
   return {

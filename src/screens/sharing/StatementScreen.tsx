@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEntitlement, useSettings } from '../../hooks/contexts';
+import { useFeedback } from '../../hooks/useFeedback';
 import { useGate } from '../../hooks/useGate';
 import { usePeriodRange } from '../../hooks/usePeriodRange';
 import { getStatement } from '../../ledger/statements/queries';
@@ -12,7 +13,7 @@ import { joinDetails, ListRow } from '../../ui/ListRow';
 import { PeriodSelector } from '../../ui/PeriodSelector';
 import { layout } from '../../ui/theme';
 import type { Period } from '../../values/period';
-import { prepareStatementPdf } from './documents/prepareDocuments';
+import { MAX_PDF_LINE_COUNT, prepareStatementPdf } from './documents/prepareDocuments';
 import { createStatementText } from './documents/statementText';
 import { ShareScreen } from './ShareScreen';
 import { TextPreview } from './TextPreview';
@@ -23,6 +24,7 @@ export function StatementScreen({ route, navigation }: ScreenProps<'Statement'>)
   const { t } = useTranslation();
   const { isPro } = useEntitlement();
   const { businessName, businessContact, paymentDetails } = useSettings();
+  const { showError } = useFeedback();
   const runGated = useGate();
   const [period, setPeriod] = useState<Period>({ kind: 'all_time' });
   const range = usePeriodRange(period);
@@ -32,10 +34,14 @@ export function StatementScreen({ route, navigation }: ScreenProps<'Statement'>)
 
   const hasBusinessDetails = Boolean(businessName || businessContact || paymentDetails);
   const openBusinessDetails = () => navigation.navigate('BusinessDetails');
-  const sharePdf = () =>
-    runGated('statementPdf', () =>
-      shareContent((services, options) => prepareStatementPdf(services, scope, options)),
-    );
+
+  function sharePdf() {
+    shareContent(async (services, options) => {
+      const file = await prepareStatementPdf(services, scope, options);
+      if (!file) showError(t('statement.tooLongForPdf', { limit: MAX_PDF_LINE_COUNT }));
+      return file;
+    });
+  }
 
   return (
     <ShareScreen
@@ -49,7 +55,7 @@ export function StatementScreen({ route, navigation }: ScreenProps<'Statement'>)
           icon={isPro ? 'file-pdf-box' : 'lock-outline'}
           label={joinDetails([t('statement.sharePdf'), !isPro && t('common.pro')])}
           style={layout.grow}
-          onPress={sharePdf}
+          onPress={() => runGated('statementPdf', sharePdf)}
         />
       }
     >

@@ -8,7 +8,11 @@ import {
 import type { Ledger } from '../../../ledger/Ledger';
 import { assertFeature } from '../../../ledger/plan/rules';
 import { getPaperSize } from '../../../ledger/statements/paperSize';
-import { getStatement, type StatementScope } from '../../../ledger/statements/queries';
+import {
+  countStatementLines,
+  getStatement,
+  type StatementScope,
+} from '../../../ledger/statements/queries';
 import { formatAllLines, type EntryListing } from '../../../ledger/summaries/entryLines';
 import type { Ports } from '../../../ports';
 import { throwIfAborted, type TaskOptions } from '../../../values/task';
@@ -17,6 +21,8 @@ import type { TemplateFactory } from './template';
 
 // Android passes several UTF-16 copies of shared text through a 1 MB Binder buffer.
 const MAX_MESSAGE_LENGTH = 50_000;
+// About 120 pages. A web view lays out the whole document in memory, and cannot be cancelled.
+export const MAX_PDF_LINE_COUNT = 2000;
 
 export type SharedContent = { title: string; text: string } | OutputFile;
 
@@ -71,13 +77,15 @@ export async function prepareText<Data extends DocumentData>(
   });
 }
 
+/** Returns null if the statement has more than MAX_PDF_LINE_COUNT lines. */
 export async function prepareStatementPdf(
   services: DocumentServices,
   scope: StatementScope,
   options: TaskOptions = {},
-): Promise<OutputFile> {
+): Promise<OutputFile | null> {
   const { ledger, ports } = services;
   await ledger.read(assertFeature, 'statementPdf');
+  if ((await ledger.read(countStatementLines, scope)) > MAX_PDF_LINE_COUNT) return null;
   const { baseName, chunks } = await renderDocument(
     services,
     { readData: (context) => getStatement(context, scope), createTemplate: createStatementHtml },

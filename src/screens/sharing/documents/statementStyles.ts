@@ -34,7 +34,7 @@ export const STATEMENT_STYLES = new Markup(`
   tr > :first-child { padding-inline-start: 0; white-space: nowrap; }
   tr > :last-child { padding-inline-end: 0; }
   thead th { border-bottom: 1pt solid #161d1b; white-space: nowrap; }
-  .description { width: 100%; }
+  .description { width: 100%; min-width: 80pt; }
   .amount { padding-inline-start: 14pt; text-align: end; white-space: nowrap; font-variant-numeric: tabular-nums; }
   .totals th { font-weight: inherit; }
   .totals tr:last-child > * { font-size: 12pt; font-weight: 700; border-bottom: 2pt solid #00695e; }
