@@ -29,6 +29,12 @@ export function createStorePurchaseProvider(): PurchaseProvider {
   /** Settles the latest `purchase` call, whose outcome arrives through the store's listeners. */
   let openRequest: { resolve: () => void; reject: (error: Error) => void } | undefined;
 
+  function takeOpenRequest() {
+    const request = openRequest;
+    openRequest = undefined;
+    return request;
+  }
+
   async function refreshStatus(): Promise<void> {
     const initialGrantCount = grantCount;
     const purchases = await callStore(() => getAvailablePurchases());
@@ -54,12 +60,12 @@ export function createStorePurchaseProvider(): PurchaseProvider {
 
   async function handlePurchaseUpdate(purchase: Purchase): Promise<void> {
     if (purchase.purchaseState !== 'purchased') {
-      openRequest?.reject(createPurchaseError('pending'));
+      takeOpenRequest()?.reject(createPurchaseError('pending'));
     } else if (isPaid(purchase) && !hasExpired(purchase)) {
       grantCount += 1;
       activePurchases = [purchase, ...activePurchases];
       emitStatus(getPurchaseStatus(activePurchases));
-      openRequest?.resolve();
+      takeOpenRequest()?.resolve();
       await finishPurchases([purchase]);
     } else {
       // iOS also delivers refunds and past renewals here. Only a query shows what is still active.
@@ -69,15 +75,15 @@ export function createStorePurchaseProvider(): PurchaseProvider {
   }
 
   async function handlePurchaseError(error: unknown): Promise<void> {
-    if (isAlreadyOwnedError(error) && (await confirmEntitlement())) openRequest?.resolve();
-    else openRequest?.reject(createPurchaseError(getPurchaseErrorCode(error), error));
+    if (isAlreadyOwnedError(error) && (await confirmEntitlement())) takeOpenRequest()?.resolve();
+    else takeOpenRequest()?.reject(createPurchaseError(getPurchaseErrorCode(error), error));
   }
 
   async function showPaymentSheet(request: RequestPurchaseProps): Promise<void> {
     await requestPurchase(request);
     // On iOS the sheet has now closed, and a transaction that was delivered before raises no event.
     if (Platform.OS === 'ios' && openRequest && (await confirmEntitlement()))
-      openRequest?.resolve();
+      takeOpenRequest()?.resolve();
   }
 
   purchaseUpdatedListener((purchase) => void handlePurchaseUpdate(purchase));
@@ -96,14 +102,10 @@ export function createStorePurchaseProvider(): PurchaseProvider {
         buildPurchaseRequest(productId, (await getAvailablePurchases()).filter(isPaid)),
       );
       onSheetOpen?.();
-      try {
-        await new Promise<void>((resolve, reject) => {
-          openRequest = { resolve, reject };
-          showPaymentSheet(request).catch(handlePurchaseError);
-        });
-      } finally {
-        openRequest = undefined;
-      }
+      await new Promise<void>((resolve, reject) => {
+        openRequest = { resolve, reject };
+        showPaymentSheet(request).catch(handlePurchaseError);
+      });
     },
 
     async restore(onSheetOpen) {
