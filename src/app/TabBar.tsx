@@ -1,11 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import type { TabParams } from '../navigation/routes';
 import { AppIcon, type IconName } from '../ui/AppIcon';
 import { Text } from '../ui/Text';
 import { layout, SPACING, useAppTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+
+const EDGES: Edge[] = ['left', 'right', 'bottom'];
 
 const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Dashboard: 'view-dashboard-outline',
@@ -16,11 +19,11 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
 };
 
 /** Each tab is as wide as its label needs; equal widths would clip long translations at 320 dp. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
-    <View style={{ backgroundColor: colors.elevation.level2, paddingBottom: insets.bottom }}>
+    <SafeAreaView edges={EDGES} style={{ backgroundColor: colors.elevation.level2 }}>
       <View role="tablist" style={[layout.contentColumn, styles.tabs]}>
         {state.routes.map((route, index) => {
           const tabName = route.name as keyof TabParams;
@@ -56,7 +59,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           );
         })}
       </View>
-    </View>
+    </SafeAreaView>
   );
 }
 

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   body: { flex: 1, gap: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: '50%' },
 });

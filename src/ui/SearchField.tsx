@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { I18nManager, StyleSheet, TextInput, View } from 'react-native';
 import { AppIcon } from './AppIcon';
 import { IconButton } from './Button';
 import { layout, MIN_TARGET_SIZE, SPACING, useAppTheme } from './theme';
@@ -28,6 +28,8 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         placeholderTextColor={colors.onSurfaceVariant}
         maxLength={MAX_QUERY_LENGTH}
         autoCorrect={false}
+        autoCapitalize="none"
+        disableFullscreenUI
         enterKeyHint="search"
         style={[styles.input, { color: colors.onSurface, fontSize: fonts.bodyLarge.fontSize }]}
       />
@@ -49,5 +51,11 @@ const styles = StyleSheet.create({
     paddingStart: SPACING.lg,
     borderRadius: MIN_TARGET_SIZE / 2,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TARGET_SIZE },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TARGET_SIZE,
+    // Unlike Text, TextInput does not mirror its alignment.
+    textAlign: I18nManager.getConstants().isRTL ? 'right' : 'left',
+  },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,7 +20,8 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Touchab
   return (
     <Pressable
       {...props}
-      role={role}
+      // iOS has no accessibility trait for a tab.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />

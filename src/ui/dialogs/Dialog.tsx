@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button, type Action } from '../Button';
+import { FormScrollView } from '../FormScrollView';
 import { Text } from '../Text';
 import { layout, SPACING } from '../theme';
 import { Overlay } from './Overlay';
@@ -33,7 +34,7 @@ export function Dialog({
   useAnnouncement(title);
   return (
     <Overlay label={title} ignoresBackdropPress={ignoresBackdropPress} onDismiss={onDismiss}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         <View aria-live="polite" style={[layout.gutter, styles.heading]}>
           <Text role="heading" variant="titleLarge">
             {title}
@@ -41,7 +42,7 @@ export function Dialog({
           {message ? <Text tone="muted">{message}</Text> : null}
         </View>
         {children}
-      </ScrollView>
+      </FormScrollView>
       <View style={[layout.gutter, styles.actions]}>
         {actions.map((action, index) => (
           <Button key={action.label} mode={index === 0 ? 'filled' : 'tonal'} {...action} />

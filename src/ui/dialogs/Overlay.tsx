@@ -62,6 +62,8 @@ export function Overlay({ label, onDismiss, ignoresBackdropPress, style, childre
           <View
             role="dialog"
             aria-modal
+            accessibilityViewIsModal
+            collapsable={false}
             aria-label={label}
             onAccessibilityEscape={onDismiss}
             style={[styles.sheet, { backgroundColor: colors.elevation.level3 }, style]}

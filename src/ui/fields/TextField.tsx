@@ -36,6 +36,7 @@ export function TextField<Form extends FieldValues>({
         mode="outlined"
         aria-label={label}
         autoComplete="off"
+        disableFullscreenUI
         value={value}
         onChangeText={setValue}
         error={Boolean(error)}
@@ -49,5 +50,5 @@ export function TextField<Form extends FieldValues>({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.field },
-  multiline: { minHeight: 88, paddingTop: 12, paddingBottom: 12 },
+  multiline: { minHeight: 88, maxHeight: 200, paddingTop: 12, paddingBottom: 12 },
 });
