@@ -45,7 +45,7 @@ test('a financial year that starts on 6 April ends on 5 April', async ({ app }) 
   await app.openTab('Settings');
 
   await app.pressButton(/^First day of the financial year/);
-  await app.selectRadio(/^Apr/);
+  await app.selectRadio('April');
   await app.selectRadio('6 April');
 
   await app.openTab('Dashboard');

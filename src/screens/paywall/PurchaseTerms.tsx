@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useEntitlement } from '../../hooks/contexts';
 import { Button } from '../../ui/Button';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
@@ -7,12 +8,15 @@ import { useStoreLink } from './useStoreLink';
 
 export function PurchaseTerms() {
   const { t } = useTranslation();
+  const { productId } = useEntitlement();
   const openStoreLink = useStoreLink();
   return (
     <View>
-      <Text variant="bodyMedium" tone="muted">
-        {t('paywall.renewal')}
-      </Text>
+      {productId !== 'lifetime' && (
+        <Text variant="bodyMedium" tone="muted">
+          {t('paywall.renewal')}
+        </Text>
+      )}
       <View style={layout.wrapRow}>
         <Button
           label={t('paywall.terms')}

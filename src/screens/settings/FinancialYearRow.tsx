@@ -8,13 +8,13 @@ import { SettingRow, type SettingProps } from './SettingRow';
 /** Asks for the month, then for the day within it. */
 function MonthDayDialog(props: SettingProps<string> & { title: string; onDismiss: () => void }) {
   const { title, value, onDismiss } = props;
-  const { formatShortMonth, formatDayAndMonth } = useLocalization();
+  const { formatMonthName, formatDayAndMonth } = useLocalization();
   const [selectedMonth, setSelectedMonth] = useState<string | null>(null);
 
   if (selectedMonth === null) {
     const monthOptions = MONTHS.map((month) => ({
       value: month,
-      label: formatShortMonth(toCommonYearDay(`${month}-01`)),
+      label: formatMonthName(toCommonYearDay(`${month}-01`)),
     }));
     return (
       <Dialog title={title} onDismiss={onDismiss}>

@@ -7,20 +7,18 @@ import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { AppNotices } from './AppNotices';
-import { CurrencyRow } from './CurrencyRow';
 import { FinancialYearRow } from './FinancialYearRow';
 import { DateFormatRow, LanguageRow, NumberStyleRow } from './FormatRows';
+import { LedgerCurrencyRow } from './LedgerCurrencyRow';
 import { PlanSection } from './PlanSection';
 import { RecordsSection } from './RecordsSection';
 import { SettingsSection } from './SettingsSection';
-import { useCurrencyChange } from './useCurrencyChange';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const settings = useSettings();
   const savePreferences = useWrite(updatePreferences);
-  const requestCurrencyChange = useCurrencyChange();
   return (
     <Screen title={t('tabs.Settings')}>
       <ScrollContent>
@@ -29,7 +27,7 @@ export function SettingsScreen() {
             value={settings.language}
             onSelect={(language) => void savePreferences({ language })}
           />
-          <CurrencyRow value={settings.currencyCode} onSelect={requestCurrencyChange} />
+          <LedgerCurrencyRow />
           <NumberStyleRow
             value={settings.numberStyle}
             onSelect={(numberStyle) => void savePreferences({ numberStyle })}
@@ -51,8 +49,8 @@ export function SettingsScreen() {
             onSelect={(financialYearStart) => void savePreferences({ financialYearStart })}
           />
         </SettingsSection>
-        <PlanSection />
         <RecordsSection />
+        <PlanSection />
         <AppNotices />
       </ScrollContent>
     </Screen>
