@@ -1,56 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobFilter } from '../../ledger/jobs/list';
 import { Chip } from '../../ui/Chip';
 import { ChipGroup } from '../../ui/ChipGroup';
-import { Dialog } from '../../ui/dialogs/Dialog';
-import { CheckboxRow } from '../../ui/fields/CheckboxField';
-import { joinDetails } from '../../ui/ListRow';
+import { MultiSelectChip } from '../../ui/MultiSelectChip';
 import { PeriodSelector } from '../../ui/PeriodSelector';
-import { toggleMember } from '../../values/collections';
-import { JOB_STATUSES, type JobStatus } from '../../values/enums';
+import { JOB_STATUSES } from '../../values/enums';
 import type { Period } from '../../values/period';
 import { ClientFilterChip, ProjectFilterChip } from '../pickers/RecordFilterChips';
 
 export type JobFilterState = Omit<JobFilter, 'range'> & { period: Period };
-
-interface StatusFilterChipProps {
-  statuses: readonly JobStatus[];
-  onChange: (statuses: JobStatus[]) => void;
-}
-
-function StatusFilterChip({ statuses, onChange }: StatusFilterChipProps) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const label =
-    joinDetails(statuses.map((status) => t(`jobStatus.${status}`))) || t('common.status');
-  return (
-    <>
-      <Chip
-        trailingIcon="menu-down"
-        label={label}
-        isSelected={statuses.length > 0}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Dialog
-          title={t('common.status')}
-          dismissLabel={t('common.done')}
-          onDismiss={() => setIsOpen(false)}
-        >
-          {JOB_STATUSES.map((status) => (
-            <CheckboxRow
-              key={status}
-              label={t(`jobStatus.${status}`)}
-              isChecked={statuses.includes(status)}
-              onChange={() => onChange(toggleMember(statuses, status))}
-            />
-          ))}
-        </Dialog>
-      )}
-    </>
-  );
-}
 
 interface JobFilterBarProps {
   filter: JobFilterState;
@@ -62,8 +20,10 @@ export function JobFilterBar({ filter, onChange }: JobFilterBarProps) {
   const updateFilter = (changes: Partial<JobFilterState>) => onChange({ ...filter, ...changes });
   return (
     <ChipGroup>
-      <StatusFilterChip
-        statuses={filter.statuses ?? []}
+      <MultiSelectChip
+        title={t('common.status')}
+        options={JOB_STATUSES.map((value) => ({ value, label: t(`jobStatus.${value}`) }))}
+        values={filter.statuses ?? []}
         onChange={(statuses) => updateFilter({ statuses })}
       />
       <ClientFilterChip

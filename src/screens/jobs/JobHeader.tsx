@@ -5,7 +5,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { OverdueBadge } from '../../ui/Badge';
 import { joinDetails } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { layout } from '../../ui/theme';
+import { layout, MAX_PINNED_FONT_SCALE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { StatusSwitcher } from './StatusSwitcher';
 
@@ -25,7 +25,12 @@ export function JobHeader({ job }: { job: JobDetail }) {
           style={layout.shrink}
           onPress={() => navigation.navigate('ClientDetail', { clientId: job.clientId })}
         >
-          <Text variant="titleMedium" tone="primary" numberOfLines={2}>
+          <Text
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="titleMedium"
+            tone="primary"
+            numberOfLines={2}
+          >
             {job.client.name}
           </Text>
         </Touchable>
@@ -33,7 +38,12 @@ export function JobHeader({ job }: { job: JobDetail }) {
       </View>
       {schedule !== '' && (
         <View style={layout.splitRow}>
-          <Text variant="bodyMedium" tone="muted" style={layout.shrink}>
+          <Text
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            variant="bodyMedium"
+            tone="muted"
+            style={layout.shrink}
+          >
             {schedule}
           </Text>
           {isJobOverdue(job, today) && <OverdueBadge />}

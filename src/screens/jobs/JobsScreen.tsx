@@ -31,13 +31,14 @@ function JobList({ initialFilter }: { initialFilter?: Omit<JobFilter, 'range'> }
   const { period, ...filter } = filterState;
   const result = usePagedRead(listJobs, { ...filter, range: usePeriodRange(period), sort });
   const isFiltered = isFilterActive(filterState);
+  const createJob = () => openNewJob({ clientId: filter.clientId });
   const sortOptions = JOB_SORTS.map((value) => ({ value, label: t(`jobs.sort.${value}`) }));
 
   return (
     <Screen
       title={t('tabs.Jobs')}
       actions={[{ icon: 'sort', label: t('jobs.sort.title'), onPress: () => setIsSortOpen(true) }]}
-      mainAction={{ label: t('jobs.new'), onPress: openNewJob }}
+      mainAction={{ label: t('jobs.new'), onPress: createJob }}
     >
       <PagedList
         result={result}
@@ -47,7 +48,7 @@ function JobList({ initialFilter }: { initialFilter?: Omit<JobFilter, 'range'> }
           <EmptyState
             icon="briefcase-outline"
             message={isFiltered ? t('jobs.noMatch') : t('jobs.empty')}
-            action={{ label: t('jobs.add'), onPress: openNewJob }}
+            action={{ label: t('jobs.add'), onPress: createJob }}
           >
             {isFiltered && (
               <Button

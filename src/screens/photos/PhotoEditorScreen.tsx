@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLedger } from '../../hooks/contexts';
@@ -38,14 +39,15 @@ function PhotoEditor({ title, photoId, initialForm }: PhotoEditorProps) {
   const { t } = useTranslation();
   const ledger = useLedger();
   const editor = useEditor(photoSchema, initialForm);
-  const { control, setValue, clearErrors } = editor.form;
-  const image = useWatch({ control, name: 'image' });
-
-  function changeImage(nextImage: ImageValue) {
+  const { control, setValue, trigger, formState } = editor.form;
+  const [image, referenceLabel] = useWatch({ control, name: ['image', 'referenceLabel'] });
+  const changeImage = (nextImage: ImageValue) =>
     setValue('image', nextImage, { shouldDirty: true });
-    // The caption field shows the error for a photo with neither image nor text.
-    clearErrors('caption');
-  }
+
+  // The caption field shows the 'photoIsEmpty' error, which an image or a label resolves too.
+  useEffect(() => {
+    if (formState.isSubmitted) void trigger('caption');
+  }, [image.kind, referenceLabel, formState.isSubmitted, trigger]);
 
   async function saveForm(form: PhotoForm) {
     await ledger.write(savePhoto, { photoId, form });

@@ -77,9 +77,19 @@ export function EntryEditor({
     editor.closeEditor();
   }
 
+  function isBlankNextEntry(): boolean {
+    return followsSavedEntry && getValues('amount') === '' && !editor.form.formState.isDirty;
+  }
+
+  /** On a blank next entry, "Not saved" would suggest that the previous entry was lost. */
+  function submitOrClose(save: (form: EntryForm) => Promise<void>) {
+    if (isBlankNextEntry()) editor.closeEditor();
+    else editor.submitForm(save);
+  }
+
   function saveAndAddAnother() {
     // The second tap of a double tap reaches the next form, which is still blank.
-    if (followsSavedEntry && getValues('amount') === '') return setFocus('amount');
+    if (isBlankNextEntry()) return setFocus('amount');
     editor.submitForm(async (form) => {
       const savedValues = await writeEntry(form);
       editor.closeEditor(() => onAddAnother(savedValues));
@@ -106,7 +116,7 @@ export function EntryEditor({
       title={title}
       // On a small phone the keyboard covers the job field.
       subtitle={joinDetails([t(`entryType.${type}`), job?.title, job?.clientName])}
-      editor={editor}
+      editor={{ ...editor, submitForm: submitOrClose }}
       onSave={saveAndClose}
       actions={storedEntry ? [deleteAction] : []}
       secondaryAction={storedEntry ? undefined : addAnotherAction}
