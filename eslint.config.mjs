@@ -4,6 +4,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { hermesConfig } from './scripts/hermesLintConfig.mjs';
 
 const TEXT_ATTRIBUTES = [
   'title',
@@ -43,6 +44,7 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['{src,phone}/**/*.{ts,tsx}'], ...hermesConfig },
   {
     files: ['src/**/*.tsx'],
     plugins: { i18next },

@@ -28,7 +28,14 @@ function runMetro(platform, bundlePath) {
 }
 
 function compileBytecode(bundlePath, bytecodePath) {
-  runCommand(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-output-source-map', `-out=${bytecodePath}`, bundlePath]);
+  runCommand(HERMESC_PATH, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    `-out=${bytecodePath}`,
+    bundlePath,
+  ]);
 }
 
 function readModules(sourceMapPath) {
@@ -64,7 +71,9 @@ for (const platform of PLATFORMS) {
 
   const modules = readModules(`${bundlePath}.map`);
   const bytecodeByteCount = statSync(bytecodePath).size;
-  console.log(`${bytecodePath}: ${(bytecodeByteCount / 1e6).toFixed(2)} MB, ${modules.length} modules`);
+  console.log(
+    `${bytecodePath}: ${(bytecodeByteCount / 1e6).toFixed(2)} MB, ${modules.length} modules`,
+  );
   console.log(`  Largest sources: ${formatLargestPackages(modules)}`);
 
   const modulePaths = modules.map((module) => module.path);
