@@ -1,4 +1,4 @@
-import { ledgerMetadata, settings } from '../../db/schema';
+import { settings } from '../../db/schema';
 import type { DecimalMark } from '../../values/decimal';
 import type { AmountFormat } from '../../values/money';
 import type { ReadContext } from '../context';
@@ -17,9 +17,4 @@ export async function getAmountFormat(
 ): Promise<AmountFormat> {
   const { currencyCode, minorDigits } = await getSettings(context);
   return { currencyCode, minorDigits, decimalMark };
-}
-
-/** Returns the ISO timestamp at which the last backup finished saving, or null if none has. */
-export async function getLastBackupTime({ db }: ReadContext): Promise<string | null> {
-  return requireRow(await db.select().from(ledgerMetadata)).lastBackupAt;
 }

@@ -1,6 +1,6 @@
 import { useLocalization } from '../../hooks/contexts';
 import { useRead } from '../../hooks/useRead';
-import { getLastBackupTime } from '../../ledger/settings/queries';
+import { getLastBackupTime } from '../../ledger/backup/status';
 import { useStackNavigation } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
 import { SettingsSection } from './SettingsSection';
