@@ -5,6 +5,7 @@ import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { renderScreenErrorBoundary } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 import { useDirectionSync } from './useDirectionSync';
 
@@ -14,6 +15,7 @@ export function TabNavigator() {
   useDirectionSync();
   return (
     <Tabs.Navigator
+      screenLayout={renderScreenErrorBoundary}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -64,6 +64,7 @@ export function createDateFormatter(formatTag: string, dateFormat: DateFormat) {
     formatTimestamp,
     formatMonth: createDayFormat(formatTag, { month: 'long', year: 'numeric' }),
     formatMonthName: createDayFormat(formatTag, { month: 'long' }),
+    formatYear: createDayFormat(formatTag, { year: 'numeric' }),
     formatShortMonth: createDayFormat(formatTag, { month: 'short' }),
     formatDayAndMonth: createDayFormat(formatTag, { day: 'numeric', month: 'long' }),
   };

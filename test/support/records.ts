@@ -7,7 +7,7 @@ import { saveJob } from '../../src/ledger/jobs/commands';
 import { toJobForm } from '../../src/ledger/jobs/form';
 import { saveProject } from '../../src/ledger/projects/commands';
 import { toProjectForm } from '../../src/ledger/projects/form';
-import { TEST_TODAY } from './nodePorts';
+import { TEST_TODAY } from './nodeDevice';
 
 // Each helper takes form fields as typed, saves through the screens' command, and returns the id.
 
