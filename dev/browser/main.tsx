@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
-import { App } from '../../src/app/App';
+import { View } from 'react-native';
 import { DevPanel } from './DevPanel';
+import { applyLayoutDirection } from './layoutDirection';
 import { createBrowserPorts } from './ports';
 import { runPendingStartupAction } from './startupActions';
 
@@ -16,7 +17,14 @@ const appRoot = createRootById('app');
 async function startPreview(): Promise<never> {
   const ports = await createBrowserPorts();
   const actionError = await runPendingStartupAction(ports);
-  appRoot.render(<App ports={ports} />);
+  // react-native-web resolves start and end styles from the nearest View with a `dir` prop.
+  const rootProps = { dir: applyLayoutDirection(), style: { flex: 1 } };
+  const { App } = await import('../../src/app/App');
+  appRoot.render(
+    <View {...rootProps}>
+      <App ports={ports} />
+    </View>,
+  );
   createRootById('panel').render(
     <DevPanel purchases={ports.purchases} actionError={actionError} />,
   );

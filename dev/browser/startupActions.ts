@@ -2,19 +2,20 @@ import { openLedger } from '../../src/ledger/storage/openLedger';
 import type { Ports } from '../../src/ports';
 import { addSampleRecords } from '../sample/addSampleRecords';
 import { updateDevSettings } from './devSettings';
+import { storeLayoutDirection } from './layoutDirection';
 
 // The app holds the only database connection, so these run after a reload, before it mounts.
 
 const STORAGE_KEY = 'startupAction';
 
-async function removeAppFiles({ files }: Ports): Promise<void> {
+async function removeAppData({ files }: Ports): Promise<void> {
   await files.removePath(files.dataDirectory);
   await files.removePath(files.cacheDirectory);
-  await files.makeDirectory(files.cacheDirectory);
+  storeLayoutDirection('ltr');
 }
 
 async function loadSample(ports: Ports): Promise<void> {
-  await removeAppFiles(ports);
+  await removeAppData(ports);
   const ledger = await openLedger(ports);
   try {
     await ledger.write(addSampleRecords);
@@ -24,7 +25,7 @@ async function loadSample(ports: Ports): Promise<void> {
 }
 
 async function reinstallApp(ports: Ports): Promise<void> {
-  await removeAppFiles(ports);
+  await removeAppData(ports);
   updateDevSettings({ needsRestore: true });
 }
 

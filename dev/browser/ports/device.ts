@@ -1,5 +1,6 @@
 import { getCurrencies, getNumberFormatSettings } from 'react-native-localize';
 import type { DevicePort } from '../../../src/ports/device';
+import { storeLayoutDirection } from '../layoutDirection';
 
 function showSystemAction(description: string): Promise<void> {
   window.alert(`On a phone, this opens ${description}.`);
@@ -17,6 +18,6 @@ export const browserDevice: DevicePort = {
   openSystemSettings: () => showSystemAction('the system settings'),
   openUrl: showSystemAction,
   openMap: (address) => showSystemAction(`the map at ${address}`),
-  setLayoutDirection: (direction) => localStorage.setItem('layoutDirection', direction),
+  setLayoutDirection: storeLayoutDirection,
   restartApp: () => location.reload(),
 };

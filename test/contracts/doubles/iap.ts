@@ -119,7 +119,7 @@ export function createIapDouble(platform: string) {
       return [...store.purchases];
     }),
     getPendingTransactionsIOS: async () =>
-      platform === 'ios' ? [...store.unfinishedPurchases] : [],
+      platform === 'ios' ? ([...store.unfinishedPurchases] as Library.PurchaseIOS[]) : [],
     restorePurchases: vi.fn<typeof Library.restorePurchases>(async () => assertOnline()),
     finishTransaction: vi.fn<typeof Library.finishTransaction>(
       async ({ purchase, isConsumable }) => {
