@@ -103,6 +103,8 @@ export const initialStatements = [
   `CREATE INDEX jobs_by_project ON jobs (project_id)`,
   `CREATE INDEX jobs_by_date ON jobs (span_start)`,
   `CREATE INDEX jobs_by_balance ON jobs (balance_minor)`,
+  `CREATE INDEX unsettled_jobs_by_client
+    ON jobs (client_id, balance_minor, first_entry_date, last_entry_date) WHERE balance_minor <> 0`,
   `CREATE INDEX jobs_by_status_rank ON jobs (status_rank, span_start DESC, sequence DESC)`,
   `CREATE INDEX jobs_by_status ON jobs (status, quoted_amount_minor)`,
 
@@ -142,6 +144,8 @@ export const initialStatements = [
     body TEXT NOT NULL CHECK (length(body) BETWEEN 1 AND 10000)
   ) STRICT`,
   `CREATE INDEX notes_by_job ON notes (job_id)`,
+  // Half the size of the table, so that a search of a large ledger fits in the page cache.
+  `CREATE INDEX notes_by_sequence ON notes (sequence, search_text)`,
 
   `CREATE TABLE photo_refs (${RECORD_COLUMNS},
     job_id TEXT NOT NULL REFERENCES jobs (id) ON DELETE CASCADE,

@@ -7,7 +7,7 @@ import type { DayRange } from '../../values/period';
 import type { Totals } from '../../values/totals';
 import type { ReadContext } from '../context';
 import { getEntryTotals } from '../entries/totals';
-import { getBalances, type Balances } from './balances';
+import { getBalances, normalizeAsOf, type Balances } from './balances';
 
 export interface Dashboard {
   range: DayRange;
@@ -32,7 +32,7 @@ export async function getDashboard(context: ReadContext, range: DayRange): Promi
   return {
     range,
     totals: await getEntryTotals(context, { range }),
-    balances: await getBalances(context, range.to),
+    balances: await getBalances(context, await normalizeAsOf(context, range.to)),
     openWork: {
       jobCount: openRows.reduce((total, row) => total + row.jobCount, 0),
       quoted: sumMinor(openRows.map((row) => row.quoted)),

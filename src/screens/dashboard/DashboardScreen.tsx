@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateActions } from '../../hooks/useCreateActions';
 import { usePeriodRange } from '../../hooks/usePeriodRange';
 import { useRead } from '../../hooks/useRead';
+import { getChart, hasChartData } from '../../ledger/reports/chart';
 import { getDashboard } from '../../ledger/reports/dashboard';
 import { useStackNavigation } from '../../navigation/routes';
 import { ChipBar } from '../../ui/Chip';
@@ -10,18 +10,22 @@ import { PeriodSelector } from '../../ui/PeriodSelector';
 import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
-import type { Period } from '../../values/period';
+import { BackupReminder } from '../backup/BackupReminder';
+import { AdvancedSummaryCard } from './AdvancedSummaryCard';
+import { ChartCard } from './ChartCard';
 import { FirstStepCard } from './FirstStepCard';
 import { OpenWorkCard } from './OpenWorkCard';
 import { OutstandingCard } from './OutstandingCard';
 import { TotalCards } from './TotalCards';
+import { useDashboardPeriod } from './useDashboardPeriod';
 
 export function DashboardScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { openNewEntry } = useCreateActions();
-  const [period, setPeriod] = useState<Period>({ kind: 'this_month' });
+  const { period, chartPeriod, selectPeriod, selectChartRange } = useDashboardPeriod();
   const result = useRead(getDashboard, usePeriodRange(period));
+  const chartResult = useRead(getChart, usePeriodRange(chartPeriod));
   const quickAdd = { label: t('dashboard.quickAdd'), onPress: openNewEntry };
 
   return (
@@ -42,7 +46,7 @@ export function DashboardScreen() {
       mainAction={result.data?.hasJobs ? quickAdd : undefined}
     >
       <ChipBar>
-        <PeriodSelector period={period} onChange={setPeriod} />
+        <PeriodSelector period={period} onChange={selectPeriod} />
       </ChipBar>
       <ReadView result={result}>
         {(dashboard) => (
@@ -50,7 +54,20 @@ export function DashboardScreen() {
             {!dashboard.hasJobs && <FirstStepCard hasClients={dashboard.hasClients} />}
             <OutstandingCard dashboard={dashboard} />
             <TotalCards totals={dashboard.totals} period={period} />
+            <BackupReminder />
+            <ReadView result={chartResult}>
+              {(chart) =>
+                hasChartData(chart) && (
+                  <ChartCard
+                    chart={chart}
+                    selectedRange={dashboard.range}
+                    onSelectRange={(range) => selectChartRange(chart.unit, range)}
+                  />
+                )
+              }
+            </ReadView>
             <OpenWorkCard dashboard={dashboard} />
+            <AdvancedSummaryCard period={period} />
           </ScrollContent>
         )}
       </ReadView>

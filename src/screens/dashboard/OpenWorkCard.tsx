@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { OPEN_JOB_STATUSES, type JobStatus } from '../../values/enums';
+import { LinkLabel } from './LinkLabel';
 
 export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashboard: Dashboard }) {
   const { t, formatCount } = useLocalization();
@@ -22,9 +23,7 @@ export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashbo
   return (
     <Card label={t('totals.openWork')}>
       <Touchable onPress={openEntries}>
-        <Text variant="labelLarge" tone="muted">
-          {t('totals.openWork')}
-        </Text>
+        <LinkLabel label={t('totals.openWork')} />
         <AmountText variant="titleLarge" amount={openWork.quoted} />
         <Text variant="bodyMedium" tone="muted">
           {t('dashboard.quotedForJobs', { count: openWork.jobCount })}

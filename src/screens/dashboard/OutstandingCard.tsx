@@ -4,11 +4,11 @@ import { useStackNavigation } from '../../navigation/routes';
 import { HeadlineAmount } from '../../ui/AmountText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { AmountRow } from '../../ui/ValueRow';
 import type { Period } from '../../values/period';
 import { calculateBalance } from '../../values/totals';
+import { LinkLabel } from './LinkLabel';
 
 export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
   const { t, formatDay } = useLocalization();
@@ -24,9 +24,11 @@ export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
   return (
     <Card label={t('totals.outstanding')}>
       <Touchable onPress={openEntries}>
-        <Text variant="labelLarge" tone="muted">
-          {asOf ? t('totals.outstandingAsOf', { date: formatDay(asOf) }) : t('totals.outstanding')}
-        </Text>
+        <LinkLabel
+          label={
+            asOf ? t('totals.outstandingAsOf', { date: formatDay(asOf) }) : t('totals.outstanding')
+          }
+        />
         <HeadlineAmount amount={outstanding} tone={outstanding > 0 ? 'owed' : 'normal'} />
       </Touchable>
       {asOf && (

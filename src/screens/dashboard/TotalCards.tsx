@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../navigation/routes';
 import { AmountText } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { EntryType } from '../../values/enums';
 import type { Period } from '../../values/period';
 import type { Totals } from '../../values/totals';
+import { LinkLabel } from './LinkLabel';
 
 const CARD_ORDER: EntryType[] = ['income', 'payment', 'expense', 'material'];
 
@@ -22,9 +22,7 @@ export function TotalCards({ totals, period }: { totals: Totals; period: Period 
           style={styles.card}
           onPress={() => navigation.navigate('Entries', { filter: { types: [type] }, period })}
         >
-          <Text variant="labelLarge" tone="muted">
-            {t(`totals.${type}`)}
-          </Text>
+          <LinkLabel label={t(`totals.${type}`)} />
           <AmountText variant="titleLarge" amount={totals[type]} />
         </Card>
       ))}

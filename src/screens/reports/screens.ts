@@ -1,3 +1,8 @@
 import type { ScreenRegistry } from '../../navigation/routes';
+import { AdvancedSummaryScreen } from './AdvancedSummaryScreen';
+import { WhoOwesScreen } from './WhoOwesScreen';
 
-export const reportScreens: ScreenRegistry = {};
+export const reportScreens: ScreenRegistry = {
+  AdvancedSummary: AdvancedSummaryScreen,
+  WhoOwes: WhoOwesScreen,
+};

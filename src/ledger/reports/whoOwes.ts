@@ -1,0 +1,105 @@
+import { eq, gte, sql } from 'drizzle-orm';
+import { isInList } from '../../db/expressions';
+import { clients, jobs } from '../../db/schema';
+import { addDays, type Day } from '../../values/day';
+import { toMinor, type Minor } from '../../values/money';
+import type { PageRequest, ReadContext } from '../context';
+import { requireRow } from '../records';
+import { getBalances, normalizeAsOf, selectBalance, type Balances } from './balances';
+import { MAX_BOUNDED_AGE, splitByAgeBand } from './debtAging';
+import { rankDebts } from './debtRanking';
+import { listJobDebts } from './jobDebts';
+
+// Both queries report on the entries dated up to `asOf`, or on every entry if it is null.
+
+export interface OwedSummary extends Balances {
+  /** One amount per AGE_BANDS item. They add up to `owed`. */
+  owedByAge: Minor[];
+}
+
+export interface UnsettledJob {
+  id: string;
+  title: string;
+  clientId: string;
+  clientName: string;
+  /** What is owed or paid in advance. Always positive. */
+  amount: Minor;
+  /** The sum of `amount` over the client's owing jobs, or over the prepaid ones. */
+  clientAmount: Minor;
+  /** The balance over all entries, including those after `asOf`. */
+  currentBalance: Minor;
+  /** The date of the oldest unpaid debit; null for a job that is paid in advance. */
+  owedSince: Day | null;
+}
+
+/** Returns the day that ages are counted to, which is never later than `today`. */
+export function getAgingDate(asOf: Day | null, today: Day): Day {
+  return asOf !== null && asOf < today ? asOf : today;
+}
+
+export async function getOwedSummary(context: ReadContext, asOf: Day | null): Promise<OwedSummary> {
+  const agingDate = getAgingDate(asOf, context.today);
+  const cutoffDate = await normalizeAsOf(context, asOf);
+  const balances = await getBalances(context, cutoffDate);
+  const hasRecentEntry = gte(jobs.lastEntryDate, addDays(agingDate, -MAX_BOUNDED_AGE));
+  const recentDebts = await listJobDebts(context, cutoffDate, hasRecentEntry);
+  const unpaidDebits = recentDebts.flatMap((debt) => debt.unpaidDebits);
+  return { ...balances, owedByAge: splitByAgeBand(balances.owed, unpaidDebits, agingDate) };
+}
+
+function listAdvances({ db }: ReadContext, asOf: Day | null, { offset, limit }: PageRequest) {
+  const balance = selectBalance(asOf);
+  return db
+    .select({
+      jobSequence: jobs.sequence,
+      amount: sql<number>`-${balance}`.mapWith(toMinor),
+      clientAmount: sql<number>`-sum(${balance}) over (partition by ${clients.sequence})`.mapWith(
+        toMinor,
+      ),
+      owedSince: sql<null>`null`,
+    })
+    .from(jobs)
+    .innerJoin(clients, eq(clients.id, jobs.clientId))
+    .where(sql`${balance} < 0`)
+    .orderBy(clients.nameRank, clients.sequence, jobs.sequence)
+    .limit(limit)
+    .offset(offset);
+}
+
+/** Lists the owing jobs in the order of `rankDebts`, then the prepaid jobs by client name. */
+export async function listUnsettledJobs(
+  context: ReadContext,
+  { asOf, offset, limit }: { asOf: Day | null } & PageRequest,
+): Promise<UnsettledJob[]> {
+  const cutoffDate = await normalizeAsOf(context, asOf);
+  const rankedDebts = await rankDebts(context, cutoffDate, offset + limit);
+  const debts = rankedDebts.slice(offset);
+  const advancePage = {
+    offset: Math.max(offset - rankedDebts.length, 0),
+    limit: limit - debts.length,
+  };
+  const advances =
+    advancePage.limit > 0 ? await listAdvances(context, cutoffDate, advancePage) : [];
+  const page = [...debts, ...advances];
+
+  const jobSequences = page.map((row) => row.jobSequence);
+  const jobRows = await context.db
+    .select({
+      sequence: jobs.sequence,
+      details: {
+        id: jobs.id,
+        title: jobs.title,
+        clientId: jobs.clientId,
+        clientName: clients.name,
+        currentBalance: jobs.balanceMinor,
+      },
+    })
+    .from(jobs)
+    .innerJoin(clients, eq(clients.id, jobs.clientId))
+    .where(isInList(jobs.sequence, jobSequences));
+
+  return page.map(({ jobSequence, amount, clientAmount, owedSince }) => {
+    const { details } = requireRow(jobRows.filter((row) => row.sequence === jobSequence));
+    return { ...details, amount, clientAmount, owedSince };
+  });
+}

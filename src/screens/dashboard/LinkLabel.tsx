@@ -1,0 +1,22 @@
+import { I18nManager, View } from 'react-native';
+import { AppIcon } from '../../ui/AppIcon';
+import { Text } from '../../ui/Text';
+import { layout, useAppTheme } from '../../ui/theme';
+
+/** The label of a pressable figure. Its chevron shows that the figure opens another screen. */
+export function LinkLabel({ label }: { label: string }) {
+  const { colors } = useAppTheme();
+  return (
+    <View style={layout.row}>
+      <Text variant="labelLarge" tone="muted" style={[layout.grow, layout.shrink]}>
+        {label}
+      </Text>
+      <AppIcon
+        name="chevron-right"
+        size={20}
+        color={colors.primary}
+        direction={I18nManager.getConstants().isRTL ? 'rtl' : 'ltr'}
+      />
+    </View>
+  );
+}

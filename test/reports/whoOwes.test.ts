@@ -1,0 +1,98 @@
+import { describe, expect, test } from 'vitest';
+import { getOwedSummary, listUnsettledJobs } from '../../src/ledger/reports/whoOwes';
+import { addDays } from '../../src/values/day';
+import { TEST_TODAY } from '../support/nodePorts';
+import { FIRST_PAGE } from '../support/records';
+import { createReportLedger } from './reportLedger';
+
+const buildCharge = (minor, age, fields = {}) => ({
+  type: 'income',
+  minor,
+  date: addDays(TEST_TODAY, -age),
+  ...fields,
+});
+const buildPayment = (minor, age, fields = {}) =>
+  buildCharge(minor, age, { type: 'payment', ...fields });
+
+async function getAgeBands(entries, asOf = null) {
+  const { ledger } = await createReportLedger(entries);
+  return (await ledger.read(getOwedSummary, asOf)).owedByAge;
+}
+
+async function listRows(entries, asOf = null) {
+  const { ledger } = await createReportLedger(entries);
+  return ledger.read(listUnsettledJobs, { asOf, ...FIRST_PAGE });
+}
+
+describe('age bands', () => {
+  test('each band includes both of its ends', async () => {
+    const entries = [0, 30, 31, 60, 61, 90, 91].map((age, index) => buildCharge(2 ** index, age));
+
+    expect(await getAgeBands(entries)).toEqual([1 + 2, 4 + 8, 16 + 32, 64]);
+  });
+
+  test('debts do not age beyond today', async () => {
+    expect(await getAgeBands([buildCharge(100, 30)], '2027-12-31')).toEqual([100, 0, 0, 0]);
+  });
+
+  test('a charge dated in the future is in the first band', async () => {
+    expect(await getAgeBands([buildCharge(100, -200)])).toEqual([100, 0, 0, 0]);
+  });
+
+  test('a write-off settles the oldest charge', async () => {
+    const entries = [
+      buildCharge(100, 120),
+      buildCharge(50, 10),
+      buildCharge(40, 1, { refund: true }),
+    ];
+
+    expect(await getAgeBands(entries)).toEqual([50, 0, 0, 60]);
+  });
+
+  test('a refunded payment reopens the charge that it had settled', async () => {
+    const entries = [
+      buildCharge(100, 120),
+      buildPayment(100, 100),
+      buildPayment(30, 1, { refund: true }),
+    ];
+
+    expect(await getAgeBands(entries)).toEqual([0, 0, 0, 30]);
+  });
+
+  test('a refund above the payments ages from its own date', async () => {
+    const entries = [buildCharge(100, 120), buildPayment(30, 40, { refund: true })];
+
+    expect(await getAgeBands(entries)).toEqual([0, 30, 0, 100]);
+  });
+});
+
+describe('unsettled jobs', () => {
+  test("a client's jobs stay together, at the position of the oldest debt", async () => {
+    const rows = await listRows([
+      buildCharge(900, 50, { client: 'Bruno', job: 'Roof' }),
+      buildCharge(20, 5, { client: 'Zoe', job: 'Tap' }),
+      buildCharge(10, 100, { client: 'Zoe', job: 'Sink' }),
+    ]);
+
+    expect(rows).toMatchObject([
+      { title: 'Sink', amount: 10, clientAmount: 30 },
+      { title: 'Tap', amount: 20, clientAmount: 30 },
+      { title: 'Roof', amount: 900, clientAmount: 900 },
+    ]);
+  });
+
+  test("a deposit is listed after the same client's debt and does not reduce it", async () => {
+    const rows = await listRows([buildPayment(70, 9, { job: 'Kitchen' }), buildCharge(100, 0)]);
+
+    expect(rows).toMatchObject([
+      { title: 'Boiler', clientAmount: 100, owedSince: TEST_TODAY },
+      { title: 'Kitchen', clientAmount: 70, owedSince: null },
+    ]);
+  });
+
+  test('a debt that was paid after asOf has a current balance of zero', async () => {
+    const rows = await listRows([buildCharge(100, 30), buildPayment(100, 0)], '2026-12-31');
+
+    expect(rows).toMatchObject([{ amount: 100, currentBalance: 0 }]);
+  });
+});
