@@ -82,3 +82,8 @@ export function containsSearchTerms(text: string, query: string): boolean {
 export function buildSearchText(fields: readonly (string | null | undefined)[]): string {
   return foldText(fields.filter(Boolean).join('\n'));
 }
+
+/** A client's search_text holds this form too, so that a number matches when typed as digits only. */
+export function removePhoneSeparators(phone: string): string {
+  return phone.replace(/[\s()./-]/g, '');
+}

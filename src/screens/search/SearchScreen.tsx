@@ -1,26 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
-import { usePagedRead } from '../../hooks/useRead';
-import { listJobChoices } from '../../ledger/jobs/choices';
-import { EmptyState } from '../../ui/EmptyState';
-import { PagedList } from '../../ui/PagedList';
+import { useRead } from '../../hooks/useRead';
+import {
+  searchLedger,
+  type SearchGroup,
+  type SearchRequest,
+} from '../../ledger/search/searchLedger';
+import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
-import { JobRow } from '../shared/JobRow';
+import { SearchResultList } from './SearchResultList';
+
+const LIMIT_INCREMENT = 25;
 
 export function SearchScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const result = usePagedRead(listJobChoices, { search: useDebouncedSearch(searchText) });
+  const query = useDebouncedSearch(searchText).trim();
+  // Raised limits apply only to the query that they were raised for.
+  const [expandedRequest, setExpandedRequest] = useState<SearchRequest | null>(null);
+  const request: SearchRequest = expandedRequest?.query === query ? expandedRequest : { query };
+  // Results are keyed by request, so a late result of an earlier query is never displayed.
+  const result = useRead(searchLedger, request);
+
+  function expandGroup({ kind, hits }: SearchGroup) {
+    setExpandedRequest({
+      query,
+      limits: { ...request.limits, [kind]: hits.length + LIMIT_INCREMENT },
+    });
+  }
+
   return (
     <Screen title={t('tabs.Search')}>
       <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
-      <PagedList
-        result={result}
-        renderRow={(job) => <JobRow job={job} />}
-        emptyState={<EmptyState icon="magnify" message={t('picker.noMatch')} />}
-      />
+      <ReadView result={result}>
+        {(results) => <SearchResultList results={results} onExpandGroup={expandGroup} />}
+      </ReadView>
     </Screen>
   );
 }
