@@ -175,7 +175,7 @@ describe('an export of several chunks', () => {
 
     await exportFile({}, { onProgress: (fraction) => fractions.push(fraction) });
 
-    expect(fractions).toEqual([0.4, 0.8, 1]);
+    expect(fractions).toEqual([0, 0.4, 0.8, 1]);
   });
 
   test('excludes entries that are saved while it runs', async () => {
@@ -194,11 +194,9 @@ describe('an export of several chunks', () => {
   test('leaves no file when it is cancelled', async () => {
     const { ports, exportFile } = await createLargeLedger();
     const controller = new AbortController();
+    const abortAfterFirstChunk = (fraction) => fraction > 0 && controller.abort();
 
-    const result = exportFile(
-      {},
-      { signal: controller.signal, onProgress: () => controller.abort() },
-    );
+    const result = exportFile({}, { signal: controller.signal, onProgress: abortAfterFirstChunk });
 
     await expect(result).rejects.toMatchObject({ code: 'cancelled' });
     expect(await ports.files.listDirectory(ports.files.cacheDirectory)).toEqual([]);

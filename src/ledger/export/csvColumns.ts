@@ -10,6 +10,10 @@ const CURRENCY: CsvColumn = [
   sql`(select ${settings.currencyCode} from ${settings})`,
 ];
 
+function defineJobNames(jobId: SQLWrapper): CsvColumn {
+  return [['job', 'client', 'project'], 'jobNames', jobId];
+}
+
 function defineTimestamps(table: { createdAt: SQLWrapper; updatedAt: SQLWrapper }): CsvColumn[] {
   return [
     ['created_at', 'text', table.createdAt],
@@ -19,9 +23,7 @@ function defineTimestamps(table: { createdAt: SQLWrapper; updatedAt: SQLWrapper 
 
 export const ENTRY_COLUMNS: CsvColumn[] = [
   ['date', 'literal', entries.date],
-  ['job', 'text', jobs.title],
-  ['client', 'text', clients.name],
-  ['project', 'text', projects.name],
+  defineJobNames(entries.jobId),
   ['type', 'literal', entries.type],
   ['description', 'text', entries.description],
   ['category', 'text', entries.category],
@@ -36,9 +38,7 @@ export const ENTRY_DETAIL_COLUMNS: CsvColumn[] = [
   ['reference', 'text', entries.reference],
   ['refund', 'literal', sql`iif(${entries.isRefund}, 'true', 'false')`],
   ['id', 'text', entries.id],
-  ['job_id', 'text', jobs.id],
-  ['client_id', 'text', clients.id],
-  ['project_id', 'text', projects.id],
+  ['job_id', 'text', entries.jobId],
   ...defineTimestamps(entries),
 ];
 
@@ -50,11 +50,15 @@ const JOB_TOTAL_COLUMNS: CsvColumn[] = [
   ['balance', 'amount', jobs.balanceMinor],
 ];
 
-export const JOB_COLUMNS: CsvColumn[] = [
+export const JOB_NAME_COLUMNS: CsvColumn[] = [
   ['id', 'text', jobs.id],
   ['title', 'text', jobs.title],
   ['client', 'text', clients.name],
   ['project', 'text', projects.name],
+];
+
+export const JOB_COLUMNS: CsvColumn[] = [
+  ...JOB_NAME_COLUMNS,
   ['status', 'literal', jobs.status],
   ['start_date', 'literal', jobs.startDate],
   ['due_date', 'literal', jobs.dueDate],
@@ -103,22 +107,20 @@ export const PROJECT_COLUMNS: CsvColumn[] = [
 
 export const NOTE_COLUMNS: CsvColumn[] = [
   ['id', 'text', notes.id],
-  ['job', 'text', jobs.title],
-  ['client', 'text', clients.name],
+  defineJobNames(notes.jobId),
   ['body', 'text', notes.body],
-  ['job_id', 'text', jobs.id],
+  ['job_id', 'text', notes.jobId],
   ...defineTimestamps(notes),
 ];
 
 export const PHOTO_COLUMNS: CsvColumn[] = [
   ['id', 'text', photoRefs.id],
-  ['job', 'text', jobs.title],
-  ['client', 'text', clients.name],
+  defineJobNames(photoRefs.jobId),
   ['caption', 'text', photoRefs.caption],
   ['reference_label', 'text', photoRefs.referenceLabel],
   ['taken_at', 'literal', photoRefs.takenAt],
   ['file_name', 'text', photoRefs.filePath],
-  ['job_id', 'text', jobs.id],
+  ['job_id', 'text', photoRefs.jobId],
   ['entry_id', 'text', photoRefs.entryId],
   ['created_at', 'text', photoRefs.createdAt],
 ];

@@ -1,13 +1,14 @@
 import { sql, type SQL, type SQLWrapper, type Table } from 'drizzle-orm';
-import { isInList } from '../../db/expressions';
 import type { ReadContext } from '../context';
-import { formatCell, type CellType, type CellValue, type CsvFormat } from './csvCells';
+import { selectJson, selectKeys, splitIntoChunks, type RowKey } from './chunkedRead';
+import { formatRow, type CellType, type CellValue, type CsvFormat } from './csvCells';
 import { BYTE_ORDER_MARK } from './outputDirectory';
-import { selectKeys, splitIntoChunks, type RowKey } from './selectKeys';
 
 const LINE_END = '\r\n';
+const ROWS_PER_CHUNK = 1000;
 
-export type CsvColumn = [header: string, type: CellType, expression: SQLWrapper];
+/** A column of type 'jobNames' has several headers. */
+export type CsvColumn = [header: string | string[], type: CellType, expression: SQLWrapper];
 
 /** The query behind one CSV file. */
 export interface CsvTable {
@@ -35,11 +36,21 @@ export async function selectCsvRows(context: ReadContext, table: CsvTable): Prom
   return { table, keys: await selectKeys(context, keyQuery) };
 }
 
-function readRows({ db }: ReadContext, { table, keys }: CsvSelection): Promise<CellValue[][]> {
+/** Holds one chunk of rows in memory at a time. */
+export async function readCsvRows(
+  context: ReadContext,
+  { table, keys }: CsvSelection,
+  onChunk: (rows: CellValue[][]) => Promise<void>,
+): Promise<void> {
   const expressions = table.columns.map(([, , expression]) => expression);
-  return db.values<CellValue[]>(sql`
-    select ${sql.join(expressions, sql`, `)} from ${table.source} ${table.joins}
-    where ${isInList(table.key, keys)} order by ${table.orderBy}`);
+  const row = sql`json_array(${sql.join(expressions, sql`, `)})`;
+  for (const chunk of splitIntoChunks(keys, ROWS_PER_CHUNK)) {
+    // SQLite never reorders a cross join, so the rows keep the order of `chunk`.
+    const query = sql`select json_group_array(${row}) as json
+      from json_each(${JSON.stringify(chunk)}) as row_key
+      cross join ${table.source} on ${table.key} = row_key.value ${table.joins}`;
+    await onChunk(await selectJson(context, query));
+  }
 }
 
 interface CsvFileOptions {
@@ -48,22 +59,19 @@ interface CsvFileOptions {
   onChunkWritten: (rowCount: number) => Promise<void>;
 }
 
-/** Holds one chunk of rows in memory at a time. */
 export async function writeCsvFile(
   context: ReadContext,
-  { table, keys }: CsvSelection,
+  selection: CsvSelection,
   { path, format, onChunkWritten }: CsvFileOptions,
 ): Promise<void> {
-  const headers = table.columns.map(([header]) => header);
-  const cellTypes = table.columns.map(([, type]) => type);
-  const joinCells = (cells: string[]) => cells.join(format.delimiter) + LINE_END;
-  const formatRow = (row: CellValue[]) =>
-    joinCells(cellTypes.map((type, index) => formatCell(row[index] ?? null, type, format)));
+  const { columns } = selection.table;
+  const headerLine = columns.flatMap(([header]) => header).join(format.delimiter);
+  const cellTypes = columns.map(([, type]) => type);
 
-  await context.files.writeText(path, BYTE_ORDER_MARK + joinCells(headers));
-  for (const chunk of splitIntoChunks(keys)) {
-    const rows = await readRows(context, { table, keys: chunk });
-    await context.files.appendText(path, rows.map(formatRow).join(''));
+  await context.files.writeText(path, BYTE_ORDER_MARK + headerLine + LINE_END);
+  await readCsvRows(context, selection, async (rows) => {
+    const lines = rows.map((row) => formatRow(row, cellTypes, format));
+    await context.files.appendText(path, lines.join(LINE_END) + LINE_END);
     await onChunkWritten(rows.length);
-  }
+  });
 }

@@ -3,8 +3,7 @@ import { createCheckpoint, throwIfAborted, type TaskOptions } from '../../values
 import type { ReadContext } from '../context';
 import type { Ledger } from '../Ledger';
 import { assertExportAllowed } from '../plan/exportRules';
-import { getSettings } from '../settings/queries';
-import { CSV_DIALECTS } from './csvCells';
+import { loadCsvFormat } from './csvFormat';
 import { selectCsvRows, writeCsvFile, type CsvSelection } from './csvTable';
 import { buildExportFileName, type ExportRequest } from './exportRequest';
 import { defineExportTables } from './exportTables';
@@ -37,12 +36,11 @@ async function writeCsvFiles(
   options: TaskOptions,
 ): Promise<number> {
   await assertExportAllowed(context, request);
-  const { minorDigits } = await getSettings(context);
-  const format = { ...CSV_DIALECTS[request.dialect ?? 'comma'], minorDigits };
   const selections = await selectExportedRows(context, request);
   const totalRowCount = selections.reduce((total, { keys }) => total + keys.length, 0);
 
   const checkpoint = createCheckpoint(options);
+  const format = await loadCsvFormat(context, request, () => checkpoint(0));
   let writtenRowCount = 0;
   const onChunkWritten = (rowCount: number) => {
     writtenRowCount += rowCount;

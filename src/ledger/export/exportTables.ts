@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { isWithinRange, sumStoredTotals } from '../../db/expressions';
 import { clients, dailyTotals, entries, jobs, notes, photoRefs, projects } from '../../db/schema';
 import type { DayRange } from '../../values/period';
@@ -17,17 +17,8 @@ import {
 import type { CsvTable } from './csvTable';
 
 const CLIENT_AND_PROJECT_JOINS = sql`
-  join ${clients} on ${clients.id} = ${jobs.clientId}
+  cross join ${clients} on ${clients.id} = ${jobs.clientId}
   left join ${projects} on ${projects.id} = ${jobs.projectId}`;
-
-function defineJobChildTable(source: typeof entries | typeof notes | typeof photoRefs) {
-  return {
-    source,
-    joins: sql`join ${jobs} on ${jobs.id} = ${source.jobId} ${CLIENT_AND_PROJECT_JOINS}`,
-    key: source.sequence,
-    orderBy: sql`${source.sequence}`,
-  };
-}
 
 function selectMonthlyTotals({ db }: ReadContext, range: DayRange) {
   const totals = sumStoredTotals(dailyTotals);
@@ -48,8 +39,15 @@ function selectMonthlyTotals({ db }: ReadContext, range: DayRange) {
 export function defineExportTables(context: ReadContext, range: DayRange) {
   const jobCondition = matchesJobActivity(context, range);
   const exportedJobIds = context.db.select({ id: jobs.id }).from(jobs).where(jobCondition);
+  const defineJobChildTable = (source: typeof notes | typeof photoRefs) => ({
+    source,
+    condition: inArray(source.jobId, exportedJobIds),
+    key: source.sequence,
+    orderBy: sql`${source.sequence}`,
+  });
   const entryTable = {
-    ...defineJobChildTable(entries),
+    source: entries,
+    key: entries.sequence,
     condition: isWithinRange(entries.date, range),
     orderBy: sql`${entries.date}, ${entries.sequence}`,
   };
@@ -76,7 +74,7 @@ export function defineExportTables(context: ReadContext, range: DayRange) {
     projects: {
       fileName: 'projects.csv',
       source: projects,
-      joins: sql`join ${clients} on ${clients.id} = ${projects.clientId}`,
+      joins: sql`cross join ${clients} on ${clients.id} = ${projects.clientId}`,
       key: projects.sequence,
       orderBy: sql`${projects.nameRank}, ${projects.sequence}`,
       columns: PROJECT_COLUMNS,
@@ -84,13 +82,11 @@ export function defineExportTables(context: ReadContext, range: DayRange) {
     notes: {
       ...defineJobChildTable(notes),
       fileName: 'notes.csv',
-      condition: sql`${notes.jobId} in ${exportedJobIds}`,
       columns: NOTE_COLUMNS,
     },
     photos: {
       ...defineJobChildTable(photoRefs),
       fileName: 'photos.csv',
-      condition: sql`${photoRefs.jobId} in ${exportedJobIds}`,
       columns: PHOTO_COLUMNS,
     },
     monthlyTotals: {

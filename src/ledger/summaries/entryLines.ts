@@ -5,9 +5,10 @@ import { subtractMinor, sumMinor, ZERO_MINOR, type Minor } from '../../values/mo
 import { createCheckpoint, type TaskOptions } from '../../values/task';
 import type { ReadContext } from '../context';
 import { matchesEntryFilter, type EntryFilter } from '../entries/filter';
-import { selectKeys, splitIntoChunks, type RowKey } from '../export/selectKeys';
+import { selectKeys, splitIntoChunks, type RowKey } from '../export/chunkedRead';
 
 export const PREVIEW_LINE_LIMIT = 100;
+const LINES_PER_CHUNK = 200;
 
 /** The only entry types that a client may see. */
 export const CLIENT_ENTRY_TYPES = ['income', 'payment'] as const;
@@ -81,7 +82,8 @@ export async function formatAllLines(
   options: TaskOptions,
 ): Promise<string[]> {
   const checkpoint = createCheckpoint(options);
-  const chunks = splitIntoChunks(await selectKeys(context, buildKeyQuery(context, listing.filter)));
+  const allKeys = await selectKeys(context, buildKeyQuery(context, listing.filter));
+  const chunks = splitIntoChunks(allKeys, LINES_PER_CHUNK);
   const formattedChunks: string[] = [];
   let balance = listing.openingBalance;
   for (const keys of chunks) {
