@@ -8,6 +8,8 @@ import { ScreenHeader } from '../ScreenHeader';
 import { layout, SPACING } from '../theme';
 import { Overlay } from './Overlay';
 
+// The library positions its month pages from the left, so it is blank in a mirrored layout.
+const UNMIRRORED = { direction: 'ltr' } as const;
 const MIN_UNSCROLLED_WINDOW_HEIGHT = 560;
 
 interface CalendarDialogProps {
@@ -35,7 +37,7 @@ export function CalendarDialog({ title, day, onSelect, onDismiss }: CalendarDial
   }
 
   const calendar = (
-    <View style={styles.calendar}>
+    <View style={[styles.calendar, UNMIRRORED]}>
       <Calendar
         mode="single"
         locale={calendarLocale}
@@ -64,6 +66,5 @@ export function CalendarDialog({ title, day, onSelect, onDismiss }: CalendarDial
 
 const styles = StyleSheet.create({
   header: { paddingEnd: SPACING.md, paddingTop: SPACING.xs },
-  // The library positions its month pages from the left, so it is blank in a mirrored layout.
-  calendar: { height: 420, direction: 'ltr' },
+  calendar: { height: 420 },
 });
