@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { dumpSchema, findViolatedRule } from '../../src/db/integrity';
 import { deleteEntry, saveEntry } from '../../src/ledger/entries/commands';
 import { toEntryForm } from '../../src/ledger/entries/form';
 import { getEntry } from '../../src/ledger/entries/queries';
@@ -183,4 +184,16 @@ test('the preview of an empty ledger uses 100', async () => {
   const preview = await ledger.read(previewCurrencyChange, 'JPY');
 
   expect(preview).toEqual({ amountBefore: 10_000, amountAfter: 100, minorDigits: 0 });
+});
+
+test('a rescaled ledger passes the schema and integrity checks of a restore', async () => {
+  const { ledger } = await createTestLedger();
+  const jobId = await addJob(ledger);
+  await addEntry(ledger, { jobId, type: 'material', amount: '10.01', quantity: '0.333' });
+  const expectedSchema = await ledger.read(({ db }) => dumpSchema(db));
+
+  await ledger.write(changeCurrency, 'KWD');
+
+  expect(await ledger.read(({ db }) => dumpSchema(db))).toBe(expectedSchema);
+  expect(await ledger.read(({ db }) => findViolatedRule(db))).toBeNull();
 });
