@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules, and without it i18next silently uses English plural rules.
-import 'intl-pluralrules';
+import './pluralRulesPolyfill';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Day } from '../values/day';
 import type { DateFormat } from '../values/enums';

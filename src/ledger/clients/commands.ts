@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { insertRows } from '../../db/insertRows';
 import { clients, jobs, projects } from '../../db/schema';
-import { buildSearchText } from '../../values/foldedText';
+import { buildSearchText, removePhoneSeparators } from '../../values/foldedText';
 import { Refusal } from '../../values/refusal';
 import type { WriteContext } from '../context';
 import { updateNameRanks } from '../nameOrder';
@@ -13,7 +13,7 @@ import { getClient } from './queries';
 export function toClientColumns(values: ClientValues) {
   const { name, company, phone, email, address } = values;
   // Makes "333 123 4567" match the query "3331234567".
-  const compactPhone = phone?.replace(/[\s()./-]/g, '');
+  const compactPhone = phone && removePhoneSeparators(phone);
   const searchText = buildSearchText([name, company, phone, compactPhone, email, address]);
   return { ...values, searchText, nameRank: null };
 }
