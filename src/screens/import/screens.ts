@@ -1,3 +1,6 @@
 import type { ScreenRegistry } from '../../navigation/routes';
+import { ImportScreen } from './ImportScreen';
 
-export const importScreens: ScreenRegistry = {};
+export const importScreens: ScreenRegistry = {
+  Import: ImportScreen,
+};
