@@ -1,4 +1,5 @@
-import { RecoveryScreen, type RecoveryScreenProps } from '../screens/backup/RecoveryScreen';
+import type { FallbackProps } from 'react-error-boundary';
+import { RecoveryScreen } from '../screens/backup/RecoveryScreen';
 import { OverlayHost } from '../ui/dialogs/OverlayHost';
 import { LocalizationProvider } from './LocalizationProvider';
 
@@ -11,11 +12,11 @@ const FALLBACK_SETTINGS = {
   minorDigits: 2,
 } as const;
 
-export function Recovery(props: RecoveryScreenProps) {
+export function Recovery({ error, resetErrorBoundary }: FallbackProps) {
   return (
     <LocalizationProvider settings={FALLBACK_SETTINGS}>
       <OverlayHost>
-        <RecoveryScreen {...props} />
+        <RecoveryScreen error={error} onReopen={resetErrorBoundary} />
       </OverlayHost>
     </LocalizationProvider>
   );

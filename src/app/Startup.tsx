@@ -1,32 +1,37 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { usePorts } from '../hooks/contexts';
+import type { Ledger } from '../ledger/Ledger';
 import { openLedger } from '../ledger/storage/openLedger';
 import { ignoreCleanupError } from '../ledger/storage/storageErrors';
 import { LedgerSession } from './LedgerSession';
 import { Recovery } from './Recovery';
 
-const STARTUP_QUERY_KEY = ['startup'];
+// Module state, because Android can remount the whole app in the same JavaScript runtime.
+let previousClose = Promise.resolve();
 
-/** Opens the ledger. Shows the recovery screen if that fails, or anything above a screen throws. */
-export function Startup() {
+/** Keeps the ledger open while it is mounted. */
+function LedgerLoader() {
   const ports = usePorts();
-  const queryClient = useQueryClient();
-  const { data: ledger, error: openError } = useQuery({
-    queryKey: STARTUP_QUERY_KEY,
-    queryFn: () => openLedger(ports),
-  });
-  const reopenLedger = () => void queryClient.resetQueries({ queryKey: STARTUP_QUERY_KEY });
+  const { showBoundary } = useErrorBoundary();
+  const [ledger, setLedger] = useState<Ledger | null>(null);
 
-  if (openError) return <Recovery error={openError} onReopen={reopenLedger} />;
-  if (!ledger) return null;
+  useEffect(() => {
+    const pendingLedger = previousClose.then(() => openLedger(ports));
+    pendingLedger.then(setLedger, showBoundary);
+    return () => {
+      previousClose = pendingLedger.then((opened) => opened.close()).catch(ignoreCleanupError);
+    };
+  }, [ports, showBoundary]);
+
+  return ledger && <LedgerSession ledger={ledger} />;
+}
+
+/** Shows the recovery screen if the ledger does not open, or anything above a screen throws. */
+export function Startup() {
   return (
-    <ErrorBoundary
-      resetKeys={[ledger]}
-      onError={() => void ledger.close().catch(ignoreCleanupError)}
-      fallbackRender={({ error }) => <Recovery error={error} onReopen={reopenLedger} />}
-    >
-      <LedgerSession ledger={ledger} />
+    <ErrorBoundary FallbackComponent={Recovery}>
+      <LedgerLoader />
     </ErrorBoundary>
   );
 }

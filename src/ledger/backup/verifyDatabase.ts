@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { runWithConnection, type Connection } from '../../db/connection';
 import { dumpSchema, findViolatedRule } from '../../db/integrity';
 import { applyMigrations, getSchemaVersion } from '../../db/migrate';
 import type { Migration } from '../../db/migrations';
+import { entitlementCache } from '../../db/schema';
 import { getDatabasePath } from '../storage/paths';
 import { BackupError, refuseOnError } from './BackupError';
 import type { BackupPorts } from './backupPorts';
@@ -33,6 +35,7 @@ async function findMismatch(connection: Connection, manifest: Manifest, expected
   const counts = await countRecords(connection);
   if (RECORD_KINDS.some((kind) => counts[kind] !== manifest.counts[kind])) return 'counts';
   if ((await getLastBackupTime(connection)) !== manifest.createdAt) return 'createdAt';
+  if ((await db.$count(entitlementCache, eq(entitlementCache.isPro, true))) > 0) return 'pro';
   return null;
 }
 

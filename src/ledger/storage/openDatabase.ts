@@ -6,6 +6,8 @@ import type { FilePort } from '../../ports/files';
 import { getDatabasePath, getPhotoDirectory, getSafetyCopyPath } from './paths';
 import { UnusableLedgerError } from './storageErrors';
 
+const MIN_PAGE_BYTE_COUNT = 512;
+
 async function saveSafetyCopy(files: FilePort, { db }: Connection, directory: string) {
   const path = getSafetyCopyPath(directory);
   await files.removePath(path);
@@ -20,9 +22,9 @@ export async function openExistingDatabase(
   migrations = MIGRATIONS,
 ): Promise<Connection> {
   const path = getDatabasePath(directory);
-  // SQLite would treat either case as a new database, and delete the write-ahead log beside it.
-  if (!(await files.exists(path)) || (await files.getByteCount(path)) === 0) {
-    throw new UnusableLedgerError('damaged', 'database file is missing or empty');
+  // SQLite can treat either case as a new database, and delete the write-ahead log beside it.
+  if (!(await files.exists(path)) || (await files.getByteCount(path)) < MIN_PAGE_BYTE_COUNT) {
+    throw new UnusableLedgerError('damaged', 'database file is missing or shorter than a page');
   }
 
   const connection = await openConnection(database, path);

@@ -17,7 +17,7 @@ import { BackupPreview, RestoreControls } from './RestoreControls';
 import { useAction } from './useAction';
 import { useRestoreFlow } from './useRestoreFlow';
 
-export interface RecoveryScreenProps {
+interface RecoveryScreenProps {
   error: unknown;
   onReopen: () => void;
 }
