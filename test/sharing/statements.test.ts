@@ -1,6 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { ENGLISH } from '../../src/i18n/languages';
+import { loadLocalization } from '../../src/i18n/localization';
 import { getPaperSize } from '../../src/ledger/statements/paperSize';
+import { getStatement } from '../../src/ledger/statements/queries';
+import { createStatementText } from '../../src/screens/sharing/documents/statementText';
 import { addClient, addEntry, addJob } from '../support/records';
 import { addCharges, JANUARY, setBusinessDetails } from '../support/sharing';
 import { createSharingFixture } from './support';
@@ -49,6 +53,20 @@ describe('a text statement', () => {
 
     expect(text).toContain('Neri Plumbing\n02 1234');
     expect(text).toContain('How to pay\nIBAN IT00');
+  });
+
+  test('in a right-to-left language marks each line and isolates typed text', async () => {
+    const { ledger } = await createSharingFixture();
+    await setBusinessDetails(ledger, { businessContact: 'Cairo\n+20 2 1234' });
+    const statement = await ledger.read(getStatement, { jobId: await addJob(ledger) });
+    const localization = await loadLocalization(
+      { language: { ...ENGLISH, direction: 'rtl' }, formatTag: 'en', deviceSeparators: null },
+      { currencyCode: 'EUR', minorDigits: 2, numberStyle: 'system', dateFormat: 'DMY' },
+    );
+
+    const { header } = createStatementText(localization, statement);
+
+    expect(header).toContain('\n\u200f\u2068Cairo\u2069\n\u200f\u2068+20 2 1234\u2069\n');
   });
 
   test('shows a negative balance as paid in advance', async () => {

@@ -79,7 +79,7 @@ describe('a period summary', () => {
       'Summary · 01/01/2027 – 31/01/2027',
       'Income: €0.00\nExpenses: €0.00\nPayments received: €60.00\nMaterials: €25.00',
       'Outstanding on 31/01/2027: €40.00',
-      'Open jobs: 1',
+      'Jobs in this period\nOpen jobs: 1',
       '15/01/2027 · Material · €37.50\nAnna Rossi · Boiler repair · Valves · 3 × €12.50',
       '15/01/2027 · Material · Refund · -€12.50\nAnna Rossi · Boiler repair · Valves · 1 × €12.50',
       '15/01/2027 · Payment · €60.00\nAnna Rossi · Boiler repair',

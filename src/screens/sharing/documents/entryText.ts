@@ -1,22 +1,8 @@
 import type { Localization } from '../../../i18n/localization';
+import { describePricing } from '../../../i18n/pricingText';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import { negateMinor, type Minor } from '../../../values/money';
 import { createTextFormatter, joinParts, type TextPart } from './plainText';
-
-export function describePricing(
-  { t, formatQuantity, formatMoney }: Localization,
-  {
-    type,
-    quantityMilli,
-    unitCostMinor,
-  }: Pick<EntryLine, 'type' | 'quantityMilli' | 'unitCostMinor'>,
-): string | null {
-  if (quantityMilli === null || unitCostMinor === null) return null;
-  return t(type === 'material' ? 'entries.quantityTimesCost' : 'entries.hoursTimesRate', {
-    quantity: formatQuantity(quantityMilli),
-    price: formatMoney(unitCostMinor),
-  });
-}
 
 /** Names an income or payment entry as the client sees it. */
 export function describeTypeForClient({ t }: Localization, { type, isRefund }: EntryLine): string {

@@ -3,6 +3,8 @@ import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import type { Minor } from '../../../values/money';
 import type { DocumentTemplate } from './template';
 
+const RIGHT_TO_LEFT_MARK = '\u200f';
+
 /** An empty part is left out. */
 export type TextPart = string | null | undefined | false;
 
@@ -17,13 +19,19 @@ export function joinParts(parts: readonly TextPart[], separator = ' · '): strin
   return parts.filter(Boolean).join(separator);
 }
 
-function formatParagraph(lines: readonly TextPart[]): string {
-  const text = joinParts(lines, '\n');
-  return text && `${text}\n\n`;
-}
-
-export function createTextTemplate({ t }: Localization, layout: TextLayout): DocumentTemplate {
+export function createTextTemplate(
+  { t, locale }: Localization,
+  layout: TextLayout,
+): DocumentTemplate {
   const { title, baseName, headerParagraphs, formatEntryParagraph, footerParagraphs = [] } = layout;
+  // The receiving app takes each line's direction from its first letter outside any isolate.
+  const linePrefix = locale.language.direction === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
+
+  function formatParagraph(lines: readonly TextPart[]): string {
+    const text = joinParts(lines, '\n').replaceAll('\n', `\n${linePrefix}`);
+    return text && `${linePrefix}${text}\n\n`;
+  }
+
   return {
     title,
     baseName,

@@ -1,8 +1,9 @@
 import type { Localization } from '../../../i18n/localization';
+import { describePricing } from '../../../i18n/pricingText';
 import type { Statement } from '../../../ledger/statements/queries';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import type { Minor } from '../../../values/money';
-import { describeBalanceForClient, describePricing, describeTypeForClient } from './entryText';
+import { describeBalanceForClient, describeTypeForClient } from './entryText';
 import { markup } from './markup';
 import type { TextPart } from './plainText';
 import { STATEMENT_STYLES } from './statementStyles';

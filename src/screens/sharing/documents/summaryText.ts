@@ -105,6 +105,9 @@ export function createPeriodSummaryText(
     ? t('totals.outstandingAsOf', { date: formatDay(range.to) })
     : t('totals.outstanding');
   const hasAdvancePayments = balances.paidInAdvance !== 0;
+  const statusLines = summary.statusCounts.map(({ status, jobCount }) =>
+    formatField(t(`jobs.group.${status}`), formatCount(jobCount)),
+  );
 
   return createTextTemplate(localization, {
     title,
@@ -117,9 +120,7 @@ export function createPeriodSummaryText(
         hasAdvancePayments && formatAmountField(t('totals.owed'), balances.owed),
         hasAdvancePayments && formatAmountField(t('totals.paidInAdvance'), balances.paidInAdvance),
       ],
-      summary.statusCounts.map(({ status, jobCount }) =>
-        formatField(t(`jobs.group.${status}`), formatCount(jobCount)),
-      ),
+      statusLines.length > 0 ? [t('summary.jobsInPeriod'), ...statusLines] : [],
       ...formatProParagraphs(localization, summary),
     ],
     formatEntryParagraph: (line) =>
