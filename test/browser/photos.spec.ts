@@ -128,8 +128,7 @@ test('the viewer zooms, and pages to each kind of placeholder', async ({ app, pa
     await addPhoto(ledger, { jobId, image: NO_IMAGE, caption: 'Paper print' });
     await addPhoto(ledger, { jobId, caption: 'Valve' });
   });
-  const getImageWidth = async () =>
-    Math.round((await app.getByRole('img', 'Photo').boundingBox()).width);
+  const getImageBox = () => app.getByRole('img', 'Photo').boundingBox();
   async function swipeForward() {
     await page.mouse.move(300, 400);
     await page.mouse.down();
@@ -140,11 +139,13 @@ test('the viewer zooms, and pages to each kind of placeholder', async ({ app, pa
   await expect(app.getByRole('heading', '1 of 3')).toBeVisible();
 
   await page.mouse.dblclick(200, 400);
-  await expect.poll(getImageWidth).toBe(780);
+  await expect.poll(getImageBox).toMatchObject({ width: expect.closeTo(780, 0) });
   // While zoomed in, a drag pans the image.
   await swipeForward();
   await app.pressButton('Zoom out');
-  await expect.poll(getImageWidth).toBe(390);
+  await expect
+    .poll(getImageBox)
+    .toMatchObject({ x: expect.closeTo(0, 0), width: expect.closeTo(390, 0) });
 
   await swipeForward();
   await expect(app.getByText('No image')).toBeVisible();

@@ -18,15 +18,11 @@ export function removeImageFileAfterCommit(context: WriteContext, fileName: stri
 
 /** Returns null if there is no image or its file is missing. */
 export async function findImageUri(
-  { files, directory }: ReadContext,
+  { files, directory }: Pick<ReadContext, 'files' | 'directory'>,
   image: ImageValue,
 ): Promise<string | null> {
-  switch (image.kind) {
-    case 'none':
-      return null;
-    case 'stored':
-      return files.getImageUri(getPhotoPath(directory, image.fileName));
-    case 'picked':
-      return files.getImageUri(image.path);
-  }
+  if (image.kind === 'none') return null;
+  return files.getImageUri(
+    image.kind === 'picked' ? image.path : getPhotoPath(directory, image.fileName),
+  );
 }

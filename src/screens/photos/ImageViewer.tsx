@@ -1,4 +1,7 @@
-import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
+import {
+  ReactNativeZoomableView,
+  type ZoomableViewEvent,
+} from '@openspacelabs/react-native-zoomable-view';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View, type PanResponderGestureState } from 'react-native';
@@ -11,6 +14,8 @@ const MIN_ZOOM = 1;
 const MAX_ZOOM = 4;
 const ZOOM_STEP = 1;
 const MIN_SWIPE_DISTANCE = 60;
+/** Above this zoom level a drag pans the image. */
+const MAX_SWIPE_ZOOM = 1.05;
 
 interface ImageViewerProps {
   image: ImageValue;
@@ -24,12 +29,13 @@ interface ImageViewerProps {
 export function ImageViewer({ image, onPrevious, onNext, children }: ImageViewerProps) {
   const { t } = useTranslation();
   const zoomableView = useRef<ReactNativeZoomableView>(null);
-  const zoomLevel = useRef(MIN_ZOOM);
+  const transform = useRef<ZoomableViewEvent>(null);
   const isZoomGesture = useRef(false);
   const hasImage = image.kind !== 'none';
 
   function trackZoom() {
-    if (zoomLevel.current > MIN_ZOOM) isZoomGesture.current = true;
+    if (transform.current && transform.current.zoomLevel > MAX_SWIPE_ZOOM)
+      isZoomGesture.current = true;
     // True would stop the library from handling the move.
     return false;
   }
@@ -45,8 +51,12 @@ export function ImageViewer({ image, onPrevious, onNext, children }: ImageViewer
   }
 
   function changeZoom(difference: number) {
-    const nextZoomLevel = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoomLevel.current + difference));
-    zoomableView.current?.zoomTo(Math.round(nextZoomLevel));
+    if (!transform.current) return;
+    const { zoomLevel, originalWidth, originalHeight } = transform.current;
+    // zoomTo keeps the pan offset, which would leave a smaller image partly off screen.
+    if (difference < 0) zoomableView.current?.moveTo(originalWidth / 2, originalHeight / 2);
+    const nextZoomLevel = Math.round(zoomLevel + difference);
+    zoomableView.current?.zoomTo(Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, nextZoomLevel)));
   }
 
   return (
@@ -60,7 +70,7 @@ export function ImageViewer({ image, onPrevious, onNext, children }: ImageViewer
         zoomEnabled={hasImage}
         visualTouchFeedbackEnabled={false}
         animatePin={false}
-        onTransform={(event) => (zoomLevel.current = event.zoomLevel)}
+        onTransform={(event) => (transform.current = event)}
         onPanResponderMove={trackZoom}
         onPanResponderEnd={finishGesture}
       >

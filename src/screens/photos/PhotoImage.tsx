@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { useLedger } from '../../hooks/contexts';
+import { useLedger, usePorts } from '../../hooks/contexts';
 import type { ImageValue } from '../../ledger/photos/form';
 import { findImageUri } from '../../ledger/photos/imageFiles';
 import { AppIcon } from '../../ui/AppIcon';
@@ -34,12 +34,13 @@ interface PhotoImageProps {
 export function PhotoImage({ image, isThumbnail }: PhotoImageProps) {
   const { t } = useTranslation();
   const ledger = useLedger();
+  const { files } = usePorts();
   // A URI rather than a flag, because the grid recycles this component for other photos.
   const [unreadableUri, setUnreadableUri] = useState<string | null>(null);
-  // An image file never changes, so unlike `useRead` this does not refetch after a commit.
+  // Not `useRead`: thumbnails must neither delay queries nor reload after each commit.
   const { data: uri, isPending } = useQuery({
     queryKey: ['image', image],
-    queryFn: () => ledger.read(findImageUri, image),
+    queryFn: () => findImageUri({ files, directory: ledger.getDirectory() }, image),
   });
 
   if (image.kind === 'none') return <ImagePlaceholder />;
