@@ -22,5 +22,5 @@ export async function createReportLedger(entries) {
     const amount = formatDecimal(entry.minor, 2);
     await addEntry(ledger, { jobId: jobIds[job], type, amount, date, category, isRefund: refund });
   }
-  return { ledger };
+  return { ledger, jobIds };
 }

@@ -1,6 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { insertRows } from '../../src/db/insertRows';
+import { entries as entriesTable } from '../../src/db/schema';
+import { createRecordIdentity } from '../../src/ledger/records';
 import { getOwedSummary, listUnsettledJobs } from '../../src/ledger/reports/whoOwes';
 import { addDays } from '../../src/values/day';
+import { MAX_AMOUNT_MINOR } from '../../src/values/money';
 import { TEST_TODAY } from '../support/nodePorts';
 import { FIRST_PAGE } from '../support/records';
 import { createReportLedger } from './reportLedger';
@@ -95,4 +99,28 @@ describe('unsettled jobs', () => {
 
     expect(rows).toMatchObject([{ amount: 100, currentBalance: 0 }]);
   });
+});
+
+test('a balance above 2^53 is reported as inexact, and its job stays listed', async () => {
+  const { ledger, jobIds } = await createReportLedger([buildCharge(1, 0)]);
+  const values = {
+    jobId: jobIds.Boiler,
+    type: 'income',
+    amountMinor: MAX_AMOUNT_MINOR,
+    isRefund: false,
+    date: TEST_TODAY,
+    searchText: '',
+  };
+  await ledger.write((context) => {
+    const rows = Array.from({ length: 1000 }, () => ({
+      ...createRecordIdentity(context),
+      ...values,
+    }));
+    return insertRows(context.db, entriesTable, rows);
+  });
+
+  expect((await ledger.read(getOwedSummary, null)).owed).toBeNaN();
+  expect(await ledger.read(listUnsettledJobs, { asOf: null, ...FIRST_PAGE })).toMatchObject([
+    { title: 'Boiler', amount: NaN },
+  ]);
 });

@@ -16,7 +16,7 @@ import { joinDetails, ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
 import { AmountRow } from '../../ui/ValueRow';
-import { splitDay, type Day } from '../../values/day';
+import { splitDay } from '../../values/day';
 import type { DayRange } from '../../values/period';
 
 const SERIES_FILLS: Record<ChartSeries, BarFill> = {
@@ -31,8 +31,6 @@ interface ChartCardProps {
   onSelectRange: (range: DayRange) => void;
 }
 
-const formatYear = (day: Day) => String(splitDay(day).year);
-
 function overlapsRange({ range }: ChartBucket, { from, to }: DayRange): boolean {
   return (from === null || range.to >= from) && (to === null || range.from <= to);
 }
@@ -43,7 +41,7 @@ export function ChartCard({
   onSelectRange,
 }: ChartCardProps) {
   const localization = useLocalization();
-  const { t, formatMoney, formatShortMonth } = localization;
+  const { t, formatMoney, formatShortMonth, formatYear } = localization;
   const [showsList, setShowsList] = useState(false);
   const isEveryBucketSelected = buckets.every((bucket) => overlapsRange(bucket, selectedRange));
 

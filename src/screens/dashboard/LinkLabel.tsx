@@ -1,13 +1,13 @@
-import { I18nManager, View } from 'react-native';
+import { I18nManager, StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../ui/AppIcon';
 import { Text } from '../../ui/Text';
-import { layout, useAppTheme } from '../../ui/theme';
+import { layout, SPACING, useAppTheme } from '../../ui/theme';
 
 /** The label of a pressable figure. Its chevron shows that the figure opens another screen. */
 export function LinkLabel({ label }: { label: string }) {
   const { colors } = useAppTheme();
   return (
-    <View style={layout.row}>
+    <View style={styles.row}>
       <Text variant="labelLarge" tone="muted" style={[layout.grow, layout.shrink]}>
         {label}
       </Text>
@@ -20,3 +20,8 @@ export function LinkLabel({ label }: { label: string }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin offsets the empty space within the chevron's glyph.
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -SPACING.xs },
+});

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import type { Dashboard } from '../../ledger/reports/dashboard';
 import { useStackNavigation } from '../../navigation/routes';
@@ -7,7 +7,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
-import { layout } from '../../ui/theme';
+import { layout, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { OPEN_JOB_STATUSES, type JobStatus } from '../../values/enums';
 import { LinkLabel } from './LinkLabel';
@@ -22,14 +22,14 @@ export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashbo
 
   return (
     <Card label={t('totals.openWork')}>
-      <Touchable onPress={openEntries}>
+      <Touchable onPress={openEntries} style={styles.figure}>
         <LinkLabel label={t('totals.openWork')} />
         <AmountText variant="titleLarge" amount={openWork.quoted} />
         <Text variant="bodyMedium" tone="muted">
           {t('dashboard.quotedForJobs', { count: openWork.jobCount })}
         </Text>
       </Touchable>
-      <View style={layout.wrapRow}>
+      <View style={[layout.wrapRow, styles.chips]}>
         {statusCounts
           .filter(({ jobCount }) => jobCount > 0)
           .map(({ status, jobCount }) => (
@@ -43,11 +43,12 @@ export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashbo
             />
           ))}
       </View>
-      <Button
-        mode="tonal"
-        label={t('dashboard.showOpenJobs')}
-        onPress={() => openJobs(OPEN_JOB_STATUSES)}
-      />
+      <Button label={t('dashboard.showOpenJobs')} onPress={() => openJobs(OPEN_JOB_STATUSES)} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { gap: SPACING.xs },
+  chips: { rowGap: 0 },
+});

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLocalization } from '../../hooks/contexts';
 import { useStackNavigation } from '../../navigation/routes';
 import { AmountText } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
@@ -11,19 +11,34 @@ import { LinkLabel } from './LinkLabel';
 
 const CARD_ORDER: EntryType[] = ['income', 'payment', 'expense', 'material'];
 
+/** Largest first, each with the average character width of an amount, rounded up. */
+const AMOUNT_SIZES = [
+  { variant: 'titleLarge', characterWidth: 12 },
+  { variant: 'titleMedium', characterWidth: 9 },
+] as const;
+const MIN_LABEL_WIDTH = 104;
+/** The screen's gutters, the padding of two cards and the gap between them. */
+const TWO_COLUMN_SPACING = 6 * SPACING.lg + SPACING.md;
+
 export function TotalCards({ totals, period }: { totals: Totals; period: Period }) {
-  const { t } = useTranslation();
+  const { t, formatMoney } = useLocalization();
   const navigation = useStackNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const maxAmountLength = Math.max(...CARD_ORDER.map((type) => formatMoney(totals[type]).length));
+  const twoColumnSize = AMOUNT_SIZES.find(({ characterWidth }) => {
+    const contentWidth = Math.max(maxAmountLength * characterWidth, MIN_LABEL_WIDTH) * fontScale;
+    return 2 * contentWidth + TWO_COLUMN_SPACING <= width;
+  });
   return (
     <View style={styles.grid}>
       {CARD_ORDER.map((type) => (
         <Card
           key={type}
-          style={styles.card}
+          style={[styles.card, twoColumnSize && styles.halfWidth]}
           onPress={() => navigation.navigate('Entries', { filter: { types: [type] }, period })}
         >
           <LinkLabel label={t(`totals.${type}`)} />
-          <AmountText variant="titleLarge" amount={totals[type]} />
+          <AmountText variant={twoColumnSize?.variant ?? 'titleLarge'} amount={totals[type]} />
         </Card>
       ))}
     </View>
@@ -32,5 +47,6 @@ export function TotalCards({ totals, period }: { totals: Totals; period: Period 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  card: { flexGrow: 1, minWidth: '47%', maxWidth: '100%', gap: SPACING.xs },
+  card: { flexGrow: 1, width: '100%', justifyContent: 'space-between', gap: SPACING.xs },
+  halfWidth: { width: '40%' },
 });

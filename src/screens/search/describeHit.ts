@@ -17,7 +17,7 @@ interface HitDescription {
 }
 
 export function describeHit(
-  { t, formatDay }: Localization,
+  { t, formatDay, isolateLtr }: Localization,
   hit: SearchHit,
   terms: readonly string[],
 ): HitDescription {
@@ -28,9 +28,10 @@ export function describeHit(
 
   switch (hit.kind) {
     case 'client': {
-      const fields = [hit.company, hit.email, hit.address].filter(containsTerm);
+      const fields = [hit.email, hit.address].filter(containsTerm);
+      if (hit.company) fields.unshift(hit.company);
       if (hit.phone && [hit.phone, removePhoneSeparators(hit.phone)].some(containsTerm)) {
-        fields.push(hit.phone);
+        fields.push(isolateLtr(hit.phone));
       }
       return { icon: 'account-outline', title: hit.name, isTitleSearched: true, fields };
     }

@@ -10,7 +10,7 @@ const PLOT_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 const LEGEND_BAR_HEIGHT = 14;
 /** The width of a card on the narrowest supported screen. */
-const INITIAL_WIDTH = 288;
+const MIN_CHART_WIDTH = 288;
 
 export interface ChartColumn {
   id: string;
@@ -74,7 +74,7 @@ function Column({ column, scale, widthPercent }: ColumnProps) {
 /** Grouped bars on one scale. The columns wrap into equal rows, so that each is a full-size target. */
 export function ColumnChart({ columns }: { columns: ChartColumn[] }) {
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const [width, setWidth] = useState(MIN_CHART_WIDTH);
   const maxRowLength = Math.max(Math.floor(width / (MIN_TARGET_SIZE * Math.max(fontScale, 1))), 1);
   const rowLength = Math.ceil(columns.length / Math.ceil(columns.length / maxRowLength));
   // Rounded down, so that a rounding error in layout cannot wrap the last column of a row.
@@ -107,7 +107,14 @@ export function ChartLegend({ items }: { items: { fill: BarFill; label: string }
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  chart: {
+    width: '96%',
+    minWidth: MIN_CHART_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xs,
+  },
   column: { justifyContent: 'flex-start', paddingVertical: SPACING.xs, borderRadius: RADIUS.badge },
   plot: {
     height: PLOT_HEIGHT,

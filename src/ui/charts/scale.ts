@@ -16,10 +16,10 @@ export function createBarScale(
   const finiteValues = values.filter(Number.isFinite);
   const minimum = Math.min(0, ...finiteValues);
   const maximum = Math.max(0, ...finiteValues);
-  // Each side in use reserves minBarLength, so that a lengthened bar stays on the axis.
-  const negativeReserve = minimum < 0 ? minBarLength : 0;
-  const unitLength = (axisLength - minBarLength - negativeReserve) / (maximum - minimum || 1);
-  const zeroOffset = negativeReserve - minimum * unitLength;
+  // Zero can be near either end. The padding keeps a lengthened bar on the axis there.
+  const padding = minimum < 0 ? minBarLength : 0;
+  const unitLength = (axisLength - 2 * padding) / (maximum - minimum || 1);
+  const zeroOffset = padding - minimum * unitLength;
 
   return (value: number): BarExtent => {
     if (value === 0 || Number.isNaN(value)) return { offset: zeroOffset, length: 0 };
