@@ -57,7 +57,9 @@ export async function parseRows<Values>(
     const result = row.defect ? failRow(null, row.defect) : parseRow(row);
     if (!result.ok) {
       const { field, cause } = result;
-      problems.push({ rowNumber, field, cause, value: field ? readText(row, field) : '' });
+      const value =
+        (field && readText(row, field)) || row.cells.map(getCellText).filter(Boolean).join(', ');
+      problems.push({ rowNumber, field, cause, value });
     } else if (result.value !== null) {
       records.push({ rowNumber, values: result.value });
     }

@@ -98,6 +98,16 @@ export function previewImport(
     : previewEntries(context, { table: usableTable, choices }, checkpoint);
 }
 
+export function hasUnansweredQuestion(
+  preview: ImportPreview,
+  { dateOrder, decimalMarks }: EntryChoices,
+): boolean {
+  if (preview.kind === 'clients') return false;
+  const { dateQuestion, decimalQuestions } = preview.interpretation;
+  if (dateQuestion && !dateOrder) return true;
+  return decimalQuestions.some(({ field }) => !decimalMarks?.[field]);
+}
+
 /** Returns the free limits that adding `newCounts` records would pass. */
 export async function listExceededLimits(
   context: ReadContext,

@@ -23,6 +23,7 @@ export interface ImportProblem {
   rowNumber: number;
   /** Null if the problem concerns the whole row. */
   field: ImportField | null;
+  /** The faulty text or, if there is none, the whole row, by which the user can find it. */
   value: string;
   cause: ProblemCause;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { hasUnansweredQuestion } from '../../ledger/import/entries/parseEntries';
+import { hasUnansweredQuestion } from '../../ledger/import/preview';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/theme';
@@ -21,8 +21,6 @@ export function PreviewActions({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const [exceededLimit] = useExceededLimits(preview);
-  const needsAnswer =
-    preview.kind === 'entries' && hasUnansweredQuestion(preview.interpretation, choices);
 
   const mainAction = exceededLimit
     ? {
@@ -30,7 +28,7 @@ export function PreviewActions({
         onPress: () => navigation.navigate('Paywall', { blockedAction: exceededLimit.kind }),
       }
     : { label: t('importing.confirm', { count: preview.newRows.length }), onPress: onConfirm };
-  const isDisabled = needsAnswer || preview.newRows.length === 0;
+  const isDisabled = hasUnansweredQuestion(preview, choices) || preview.newRows.length === 0;
 
   return (
     <View style={layout.wrapRow}>

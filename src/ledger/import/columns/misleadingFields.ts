@@ -5,7 +5,7 @@ import { toKeyword } from '../keys';
 import type { SheetLayout } from '../sheetLayout';
 import type { ImportVocabulary } from '../vocabulary';
 import { createFieldReader } from './fieldReader';
-import { hasAnyField, type ColumnMapping, type ImportField } from './fields';
+import { findColumnIndex, hasAnyField, type ColumnMapping, type ImportField } from './fields';
 
 const SAMPLE_ROW_COUNT = 500;
 
@@ -41,6 +41,11 @@ function hasTaxInclusiveLines({ rows, headers }: SheetLayout, mapping: ColumnMap
   return Math.abs(invoiceTotal - sumField('amount')) < sumField('tax') / 2;
 }
 
+/** In Italian and German statements "Valuta" is the value date, not the currency. */
+function hasValueDateColumn({ samples }: SheetLayout, mapping: ColumnMapping): boolean {
+  return /\d[./-]\d/.test(samples[findColumnIndex(mapping, 'currency')] ?? '');
+}
+
 /** Returns the matched fields whose values show that the header means something else. */
 export function listMisleadingFields(
   layout: SheetLayout,
@@ -51,5 +56,6 @@ export function listMisleadingFields(
   const fields: ImportField[] = [];
   if (hasBankTypeColumn(sample, mapping, vocabulary)) fields.push('type');
   if (hasTaxInclusiveLines(sample, mapping)) fields.push('tax');
+  if (hasValueDateColumn(layout, mapping)) fields.push('currency');
   return fields;
 }

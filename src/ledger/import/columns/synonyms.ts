@@ -25,7 +25,7 @@ function buildAddressGroup(prefix: string): string {
  */
 export const HEADER_SYNONYMS: Record<ImportField, string> = {
   name: `display name, client name, customer name, customer full name, full name, name, client,
-    customer, contact name, contact, clients, customers`,
+    customer, contact name, contact`,
   firstName: `first name|given name|forename|first + middle name|additional name,
     contact first name`,
   lastName: 'last name|family name|surname|last + suffix|name suffix, contact last name',
@@ -68,7 +68,8 @@ export const HEADER_SYNONYMS: Record<ImportField, string> = {
     public notes, expense public notes, invoice public notes, private notes, expense private notes,
     payment private notes, payee, merchant, vendor, vendor name, expense vendor, supplier,
     counter party, name`,
-  category: 'category, expense category, category name, expense account, account name',
+  category: `category, expense category, category name, subcategory, parent category,
+    expense account, account name`,
   reference: `reference, reference number, ref, ref no, payment number, invoice number, invoice no,
     invoice invoice number, receipt number, receipt no, bill number, transaction reference,
     expense transaction reference, payment transaction reference, check number, cheque number, num`,

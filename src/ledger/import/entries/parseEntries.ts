@@ -72,11 +72,3 @@ export async function parseEntries(
     },
   };
 }
-
-export function hasUnansweredQuestion(
-  { dateQuestion, decimalQuestions }: Interpretation,
-  { dateOrder, decimalMarks }: EntryChoices,
-): boolean {
-  if (dateQuestion && !dateOrder) return true;
-  return decimalQuestions.some(({ field }) => !decimalMarks?.[field]);
-}

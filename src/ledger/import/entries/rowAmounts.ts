@@ -16,6 +16,7 @@ import { isOwnExport } from './ownExport';
 type Pricing = Pick<EntryValues, 'quantityMilli' | 'unitCostMinor'>;
 
 const NO_PRICING: Pricing = { quantityMilli: null, unitCostMinor: null };
+const BLANK_OR_ZERO = /^[0.,]*$/;
 
 /** Some banks write every debit with a minus sign. In other files a minus sign reverses a debit. */
 async function hasNegativeDebits(table: ImportTable, checkpoint: Checkpoint): Promise<boolean> {
@@ -36,6 +37,7 @@ export async function createAmountReader(
   checkpoint: Checkpoint,
 ) {
   const areDebitsNegative = await hasNegativeDebits(table, checkpoint);
+  const hasHoursColumn = hasAnyField(table.mapping, 'hours');
   const isQuantityHourly = isOwnExport(table);
   const { readText } = createFieldReader(table.mapping);
   const getQuantityField = (row: SourceRow) => (readText(row, 'hours') ? 'hours' : 'quantity');
@@ -62,6 +64,8 @@ export async function createAmountReader(
     if (!unitCost.value) return failRow('amount', { code: 'required' });
     const quantity = columns[getQuantityField(row)].readNumber(row);
     if (!quantity.ok) return quantity;
+    // A blank quantity means one item, but a rate without hours is not one hour's work.
+    if (!quantity.value && hasHoursColumn) return failRow('hours', { code: 'required' });
 
     const { magnitude: quantityMilli = MILLI_PER_UNIT, isNegative = false } = quantity.value ?? {};
     const total = calculateLineTotal(quantityMilli, toMinor(unitCost.value.magnitude));
@@ -85,7 +89,8 @@ export async function createAmountReader(
 
   function readPricing(row: SourceRow, type: EntryType, amount: number): RowResult<Pricing> {
     const quantityField = getQuantityField(row);
-    if (!hasQuantity({ type, isHourly: isQuantityHourly || quantityField === 'hours' })) {
+    const isHourly = isQuantityHourly || quantityField === 'hours';
+    if (!hasQuantity({ type, isHourly }) || BLANK_OR_ZERO.test(readText(row, quantityField))) {
       return { ok: true, value: NO_PRICING };
     }
     const quantity = columns[quantityField].readNumber(row);

@@ -3,15 +3,12 @@ import { scaleCheckpoint, type Checkpoint } from '../chunks';
 import { ImportFileError, MAX_BYTE_COUNT } from '../fileErrors';
 import type { Sheet } from './sheet';
 import { decodeText } from './text';
+import { readFormatKinds } from './workbookStyles';
 import { readSharedStrings, readWorksheetRows } from './worksheet';
-import { decodeEntities, listElements, parseXml } from './xml';
+import { decodeEntities, listElements } from './xml';
 
 // Ready-made xlsx readers need Worker or TextDecoder, or parse a sheet in one call that blocks
 // Hermes for seconds. Here fflate unzips, and saxen parses the XML in chunks.
-
-/** ECMA-376 built-in number formats that show a date, including the East Asian ones. */
-const DATE_FORMAT_IDS = [14, 15, 16, 17, 22, 27, 28, 29, 30, 31, 36, 50, 51, 54, 57, 58];
-const FORMAT_LITERALS = /"[^"]*"|\[[^\]]*\]|[\\_*]./g;
 
 function unzipParts(bytes: Uint8Array, filter: (file: UnzipFileInfo) => boolean) {
   try {
@@ -39,29 +36,7 @@ function readPart(bytes: Uint8Array, target: string): string {
   return decodeText(part);
 }
 
-async function readDateStyles(xml: string, checkpoint: Checkpoint): Promise<boolean[]> {
-  const isDateByFormatId = new Map(DATE_FORMAT_IDS.map((formatId) => [formatId, true]));
-  let formatIds: number[] = [];
-  let cellFormatIds: number[] = [];
-  await parseXml(xml, checkpoint, {
-    onOpenTag: (name, getAttributes) => {
-      const { numFmtId = '0', formatCode = '' } = getAttributes();
-      if (name === 'cellXfs') formatIds = [];
-      if (name === 'xf') formatIds.push(Number(numFmtId));
-      // A numFmt after cellXfs belongs to conditional formatting.
-      if (name === 'numFmt' && cellFormatIds.length === 0) {
-        const placeholders = decodeEntities(formatCode).replace(FORMAT_LITERALS, '');
-        isDateByFormatId.set(Number(numFmtId), /^[^#0]*[dy][^#]*$/i.test(placeholders));
-      }
-    },
-    onCloseTag: (name) => {
-      if (name === 'cellXfs') cellFormatIds = [...formatIds];
-    },
-  });
-  return cellFormatIds.map((formatId) => isDateByFormatId.get(formatId) ?? false);
-}
-
-/** Returns the visible sheets of an xlsx file. Date cells become YYYY-MM-DD. */
+/** Returns the visible sheets of an xlsx file. Date cells become YYYY-MM-DD, and times hours. */
 export async function readWorkbookSheets(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
@@ -80,7 +55,7 @@ export async function readWorkbookSheets(
   }
   const tables = {
     uses1904Epoch: properties?.date1904 === '1' || properties?.date1904 === 'true',
-    isDateByStyleIndex: await readDateStyles(readOptionalPart('styles'), setupCheckpoint),
+    formatKinds: await readFormatKinds(readOptionalPart('styles'), setupCheckpoint),
     sharedStrings: await readSharedStrings(
       readOptionalPart('sharedStrings'),
       scaleCheckpoint(checkpoint, 0, 0.2),

@@ -6,17 +6,20 @@ import {
   type Cell,
   type SourceRow,
 } from './sheet';
+import type { FormatKind } from './workbookStyles';
 import { parseXml, type XmlAttributes } from './xml';
 
 /** The workbook-level data that a worksheet's cells refer to. */
 export interface WorkbookTables {
   sharedStrings: string[];
-  isDateByStyleIndex: boolean[];
+  /** By style index. */
+  formatKinds: FormatKind[];
   uses1904Epoch: boolean;
 }
 
 /** 31 December 9999. */
 const MAX_SERIAL_DATE = 2_958_465;
+const HOURS_PER_DAY = 24;
 const ROWS_PER_CHECKPOINT = 5000;
 
 /** Collects the runs of a rich text string, without its phonetic (furigana) runs. */
@@ -64,11 +67,14 @@ function convertCell(text: string, attributes: XmlAttributes, tables: WorkbookTa
   if (cellType === 's') return tables.sharedStrings[Number(text)] ?? '';
   const value = Number(text);
   if (cellType !== 'n' || !Number.isFinite(value)) return text;
-  if (tables.isDateByStyleIndex[Number(styleIndex)] && value >= 1 && value <= MAX_SERIAL_DATE) {
+  const formatKind = tables.formatKinds[Number(styleIndex)];
+  if (formatKind === 'date' && value >= 1 && value <= MAX_SERIAL_DATE) {
     return convertSerialDate(value, tables.uses1904Epoch);
   }
+  // A time is stored in days: 6:00 is 0.25.
+  const shownValue = formatKind === 'time' ? value * HOURS_PER_DAY : value;
   // Removes binary floating-point error, as in 0.30000000000000004. Excel shows 15 digits.
-  return Number(Number(value.toFixed(9)).toPrecision(15));
+  return Number(Number(shownValue.toFixed(9)).toPrecision(15));
 }
 
 /** Much faster than parsing, so an oversized sheet is refused at once. Empty cells have no </c>. */

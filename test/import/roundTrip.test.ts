@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { exportRecords } from '../../src/ledger/export/exportRecords';
+import { UNBOUNDED_RANGE } from '../../src/values/period';
+import { addClient, addEntry, addJob, addProject, setPro } from '../support/records';
+import { createTestLedger, dumpRecords } from '../support/testLedger';
+import { importFile } from './support';
+
+async function exportFile({ ledger, ports }, dataset, dialect) {
+  await setPro(ledger, true);
+  const { path } = await exportRecords(ledger, ports, { dataset, range: UNBOUNDED_RANGE, dialect });
+  return readFileSync(path, 'utf8');
+}
+
+describe.each(['comma', 'semicolon'])('the %s export', (dialect) => {
+  test.each([
+    ['EUR', '1234.56'],
+    ['KWD', '1.234'],
+    ['JPY', '1234'],
+  ])('of entries in %s is imported unchanged', async (currencyCode, amount) => {
+    const source = await createTestLedger({ currencyCode });
+    const clientId = await addClient(source.ledger, { name: '@Rossi; "Anna"' });
+    const projectId = await addProject(source.ledger, { clientId });
+    const jobId = await addJob(source.ledger, { clientId, projectId, title: 'Total' });
+    const otherJobId = await addJob(source.ledger, { clientId, title: 'Total' });
+    for (const fields of [
+      { type: 'income', isHourly: true, quantity: '1.125', description: '=SUM(A1)\r\nline, 2 🔧' },
+      { type: 'income', isRefund: true, description: "'quoted'" },
+      { type: 'payment', isRefund: true, jobId: otherJobId },
+      { type: 'expense', isRefund: true, category: '-Fuel' },
+      { type: 'material', isRefund: true, quantity: '3' },
+    ]) {
+      await addEntry(source.ledger, { jobId, amount, ...fields });
+    }
+    const exportedText = await exportFile(source, 'entries', dialect);
+
+    const target = await createTestLedger({ currencyCode });
+    await importFile(target.ledger, 'entries', exportedText);
+
+    expect(await exportFile(target, 'entries', dialect)).toBe(exportedText);
+  });
+
+  test('of entries adds nothing to its own ledger, even where two jobs share a title', async () => {
+    const source = await createTestLedger();
+    const clientId = await addClient(source.ledger);
+    await addEntry(source.ledger, {
+      jobId: await addJob(source.ledger, { clientId }),
+      reference: 'R1',
+    });
+    await addEntry(source.ledger, { jobId: await addJob(source.ledger, { clientId }) });
+    const preview = await importFile(
+      source.ledger,
+      'entries',
+      await exportFile(source, 'entries', dialect),
+    );
+    expect(preview).toMatchObject({ newRows: [], problems: [] });
+  });
+
+  test('of clients is imported unchanged', async () => {
+    const client = {
+      name: 'Rossi, Anna',
+      company: '=Rossi',
+      phone: '+39 333 1234, 02 5678',
+      email: 'anna@example.com',
+      address: 'Via Roma 1\nMilano',
+      notes: '- "side" door',
+    };
+    const source = await createTestLedger();
+    await addClient(source.ledger, client);
+    const target = await createTestLedger();
+    await importFile(target.ledger, 'clients', await exportFile(source, 'clients', dialect));
+    expect((await dumpRecords(target.ledger)).clients).toMatchObject([client]);
+  });
+});
