@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
 import { matchesSearch } from '../../db/expressions';
 import { clients, entries, jobs, notes, photoRefs, projects } from '../../db/schema';
@@ -31,6 +31,20 @@ export function findProjects(db: Database, query: string, limit: number) {
 }
 
 /** One term must occur in the job; the others may name its client, as in "rossi boiler". */
+function matchesJobSearch(db: Database, query: string): SQL | undefined {
+  const terms = splitSearchTerms(query);
+  const matchesJob = (term: string) => matchesSearch(jobs.searchText, term);
+  const matchesClient = (term: string) =>
+    inArray(
+      jobs.clientId,
+      db.select({ id: clients.id }).from(clients).where(matchesSearch(clients.searchText, term)),
+    );
+  return and(
+    or(...terms.map(matchesJob)),
+    ...terms.map((term) => or(matchesJob(term), matchesClient(term))),
+  );
+}
+
 export function findJobs(db: Database, query: string, limit: number) {
   const { id, description, siteAddress, status, spanStart: date } = jobs;
   return db
@@ -45,12 +59,7 @@ export function findJobs(db: Database, query: string, limit: number) {
     })
     .from(jobs)
     .innerJoin(clients, IS_CLIENT_OF_JOB)
-    .where(
-      and(
-        or(...splitSearchTerms(query).map((term) => matchesSearch(jobs.searchText, term))),
-        matchesSearch(sql`(${jobs.searchText} || ' ' || ${clients.searchText})`, query),
-      ),
-    )
+    .where(matchesJobSearch(db, query))
     .orderBy(desc(jobs.sequence))
     .limit(limit);
 }
