@@ -65,6 +65,13 @@ export function createDateFormatter(formatTag: string, dateFormat: DateFormat) {
     formatMonth: createDayFormat(formatTag, { month: 'long', year: 'numeric' }),
     formatMonthName: createDayFormat(formatTag, { month: 'long' }),
     formatYear: createDayFormat(formatTag, { year: 'numeric' }),
+    formatFullDay: createDayFormat(formatTag, {
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+      year: 'numeric',
+    }),
+    formatNarrowWeekday: createDayFormat(formatTag, { weekday: 'narrow' }),
     formatShortMonth: createDayFormat(formatTag, { month: 'short' }),
     formatDayAndMonth: createDayFormat(formatTag, { day: 'numeric', month: 'long' }),
   };
