@@ -1,6 +1,6 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { RecoveryScreen } from '../screens/backup/RecoveryScreen';
-import { OverlayHost } from '../ui/dialogs/OverlayHost';
+import { FeedbackProvider } from '../ui/feedback/FeedbackProvider';
 import { LocalizationProvider } from './LocalizationProvider';
 
 // The user's settings are in the ledger that cannot be read. This screen shows no amounts.
@@ -15,9 +15,9 @@ const FALLBACK_SETTINGS = {
 export function Recovery({ error, resetErrorBoundary }: FallbackProps) {
   return (
     <LocalizationProvider settings={FALLBACK_SETTINGS}>
-      <OverlayHost>
+      <FeedbackProvider>
         <RecoveryScreen error={error} onReopen={resetErrorBoundary} />
-      </OverlayHost>
+      </FeedbackProvider>
     </LocalizationProvider>
   );
 }

@@ -15,6 +15,10 @@ const VIOLATION_QUERIES: Record<string, SQL> = {
   jobTotals: sql`
     select 1 from jobs
     where (${STORED_TOTALS}) <> (select ${RECOMPUTED_TOTALS} from entries where job_id = jobs.id)`,
+  jobEntryDates: sql`
+    select 1 from jobs
+    where (first_entry_date, last_entry_date) is not
+      (select min(date), max(date) from entries where job_id = jobs.id)`,
   dailyTotals: sql`
     select 1 from daily_totals
     where (${STORED_TOTALS}) <>

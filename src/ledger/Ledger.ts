@@ -7,7 +7,7 @@ import { toLocalDay } from '../values/day';
 import { Refusal } from '../values/refusal';
 import type { ReadContext, UndoOffer, WriteContext } from './context';
 import { removeUnusedDirectories } from './storage/directories';
-import { ignoreCleanupError, isCorruptionError } from './storage/storageErrors';
+import { diagnoseIoError, ignoreCleanupError, isCorruptionError } from './storage/storageErrors';
 import { emptyTrash } from './storage/trash';
 
 export type LedgerPorts = Pick<Ports, 'database' | 'files' | 'device'>;
@@ -138,7 +138,7 @@ export class Ledger {
       return await this.mutex.runExclusive(operation);
     } catch (error) {
       if (isCorruptionError(error)) this.emitEvent('corruption');
-      throw error;
+      throw await diagnoseIoError(this.ports.files, error);
     }
   }
 

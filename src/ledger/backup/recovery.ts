@@ -4,7 +4,6 @@ import type { TaskOptions } from '../../values/task';
 import { listLedgerDirectories } from '../storage/directories';
 import { readPointer, writePointer } from '../storage/pointer';
 import { ZIP_MIME_TYPE } from './saveBackup';
-import type { StagedBackup } from './stageBackup';
 
 // These run when no ledger can be opened.
 
@@ -21,13 +20,13 @@ export async function shareLedgerFiles(
   await share.shareFile({ path, mimeType: ZIP_MIME_TYPE });
 }
 
-/** Makes the backup the ledger that opens next. The unusable one is kept as the replaced ledger. */
-export async function recoverFromBackup(files: FilePort, backup: StagedBackup): Promise<void> {
+/** Makes `directory` the ledger that opens next. The unusable one is kept as the replaced ledger. */
+export async function recoverFromDirectory(files: FilePort, directory: string): Promise<void> {
   const unusableDirectory =
     (await readPointer(files))?.activeDirectory ??
-    (await listLedgerDirectories(files)).find((directory) => directory !== backup.directory);
+    (await listLedgerDirectories(files)).find((existing) => existing !== directory);
   await writePointer(files, {
-    activeDirectory: backup.directory,
+    activeDirectory: directory,
     replacedDirectory: unusableDirectory ?? null,
   });
 }

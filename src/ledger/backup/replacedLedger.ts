@@ -5,11 +5,13 @@ import { readPointer, writePointer } from '../storage/pointer';
 import { ignoreCleanupError } from '../storage/storageErrors';
 import { switchLedger } from './switchLedger';
 
-export async function hasReplacedLedger({ files }: ReadContext): Promise<boolean> {
+type FileAccess = Pick<ReadContext, 'files'>;
+
+export async function hasReplacedLedger({ files }: FileAccess): Promise<boolean> {
   return Boolean((await readPointer(files))?.replacedDirectory);
 }
 
-async function getReplacedDirectory({ files }: ReadContext): Promise<string> {
+export async function getReplacedDirectory({ files }: FileAccess): Promise<string> {
   const directory = (await readPointer(files))?.replacedDirectory;
   if (!directory) throw new Refusal('undoExpired');
   return directory;

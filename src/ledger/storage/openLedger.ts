@@ -5,7 +5,7 @@ import { getInitialDirectory, listLedgerDirectories } from './directories';
 import { openExistingDatabase } from './openDatabase';
 import { getDatabasePath } from './paths';
 import { readPointer, writePointer } from './pointer';
-import { UnusableLedgerError } from './storageErrors';
+import { diagnoseIoError, UnusableLedgerError } from './storageErrors';
 
 /** Returns the directory. The pointer is written last, so it always names a complete database. */
 async function createInitialLedger({ database, files }: LedgerPorts, migrations: Migration[]) {
@@ -21,8 +21,12 @@ async function createInitialLedger({ database, files }: LedgerPorts, migrations:
 
 /** Opens the active ledger, or creates it on first launch. It removes no ledger file. */
 export async function openLedger(ports: LedgerPorts, migrations = MIGRATIONS): Promise<Ledger> {
-  const pointer = await readPointer(ports.files);
-  const directory = pointer?.activeDirectory ?? (await createInitialLedger(ports, migrations));
-  const connection = await openExistingDatabase(ports, directory, migrations);
-  return new Ledger(ports, { connection, directory });
+  try {
+    const pointer = await readPointer(ports.files);
+    const directory = pointer?.activeDirectory ?? (await createInitialLedger(ports, migrations));
+    const connection = await openExistingDatabase(ports, directory, migrations);
+    return new Ledger(ports, { connection, directory });
+  } catch (error) {
+    throw await diagnoseIoError(ports.files, error);
+  }
 }

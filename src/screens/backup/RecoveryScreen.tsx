@@ -1,9 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePorts } from '../../hooks/contexts';
 import { useTask } from '../../hooks/useTask';
-import { recoverFromBackup, shareLedgerFiles } from '../../ledger/backup/recovery';
+import { recoverFromDirectory, shareLedgerFiles } from '../../ledger/backup/recovery';
+import { getReplacedDirectory, hasReplacedLedger } from '../../ledger/backup/replacedLedger';
 import { Card } from '../../ui/Card';
 import { ProgressDialog } from '../../ui/dialogs/ProgressDialog';
 import { ListRow } from '../../ui/ListRow';
@@ -13,6 +15,7 @@ import { ScrollContent } from '../../ui/ScrollContent';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
 import { describeFatalError } from './errorText';
+import { ReplacedLedgerCard } from './ReplacedLedgerCard';
 import { BackupPreview, RestoreControls } from './RestoreControls';
 import { useAction } from './useAction';
 import { useRestoreFlow } from './useRestoreFlow';
@@ -49,18 +52,31 @@ function RecoveryOptions({ error, onReopen }: RecoveryScreenProps) {
 /** Shown in place of the navigator, so it has neither a ledger nor navigation. */
 export function RecoveryScreen({ error, onReopen }: RecoveryScreenProps) {
   const { t } = useTranslation();
-  const { files } = usePorts();
-  const flow = useRestoreFlow((backup) => recoverFromBackup(files, backup).then(onReopen));
+  const ports = usePorts();
+  const { data: hasReplaced } = useQuery({
+    queryKey: ['recovery'],
+    queryFn: () => hasReplacedLedger(ports),
+  });
+  const reopenDirectory = (directory: string) =>
+    recoverFromDirectory(ports.files, directory).then(onReopen);
+  const flow = useRestoreFlow((backup) => reopenDirectory(backup.directory));
+
   return (
     <SafeAreaView style={[layout.fill, layout.contentColumn]}>
       <ScreenHeader title={flow.backup ? t('restore.title') : t('recovery.title')} />
-      <ScrollContent>
-        {flow.backup ? (
+      {flow.backup ? (
+        <ScrollContent>
+          {hasReplaced && <Notice isError message={t('restore.deletesEarlierData')} />}
           <BackupPreview backup={flow.backup} />
-        ) : (
+        </ScrollContent>
+      ) : (
+        <ScrollContent>
           <RecoveryOptions error={error} onReopen={onReopen} />
-        )}
-      </ScrollContent>
+          {hasReplaced && (
+            <ReplacedLedgerCard onSwap={() => getReplacedDirectory(ports).then(reopenDirectory)} />
+          )}
+        </ScrollContent>
+      )}
       <View style={[layout.gutter, styles.footer]}>
         <RestoreControls flow={flow} pickLabel={t('restore.title')} />
       </View>

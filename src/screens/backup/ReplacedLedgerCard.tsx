@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLedger, usePorts } from '../../hooks/contexts';
 import { useFeedback } from '../../hooks/useFeedback';
-import { deleteReplacedLedger, swapReplacedLedger } from '../../ledger/backup/replacedLedger';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
@@ -11,10 +9,13 @@ import { layout } from '../../ui/theme';
 import { BusyOverlay } from './BusyOverlay';
 import { useAction } from './useAction';
 
-export function ReplacedLedgerCard({ onDeleted }: { onDeleted: () => void }) {
+interface ReplacedLedgerCardProps {
+  onSwap: () => Promise<void>;
+  onDelete?: () => Promise<void>;
+}
+
+export function ReplacedLedgerCard({ onSwap, onDelete }: ReplacedLedgerCardProps) {
   const { t } = useTranslation();
-  const ledger = useLedger();
-  const ports = usePorts();
   const { askConfirmation } = useFeedback();
   const { runAction, isPending, errorText } = useAction();
 
@@ -24,7 +25,7 @@ export function ReplacedLedgerCard({ onDeleted }: { onDeleted: () => void }) {
       message: t('replacedData.bringBackMessage'),
       confirmLabel: t('replacedData.bringBack'),
     });
-    if (isConfirmed) runAction(() => swapReplacedLedger(ledger, ports));
+    if (isConfirmed) runAction(onSwap);
   }
 
   async function confirmDeletion() {
@@ -33,7 +34,7 @@ export function ReplacedLedgerCard({ onDeleted }: { onDeleted: () => void }) {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) runAction(() => ledger.read(deleteReplacedLedger).then(onDeleted));
+    if (isConfirmed && onDelete) runAction(onDelete);
   }
 
   return (
@@ -49,7 +50,9 @@ export function ReplacedLedgerCard({ onDeleted }: { onDeleted: () => void }) {
           label={t('replacedData.bringBack')}
           onPress={() => void confirmSwap()}
         />
-        <Button isDestructive label={t('common.delete')} onPress={() => void confirmDeletion()} />
+        {onDelete && (
+          <Button isDestructive label={t('common.delete')} onPress={() => void confirmDeletion()} />
+        )}
       </View>
       {isPending && <BusyOverlay label={t('common.loading')} />}
     </Card>

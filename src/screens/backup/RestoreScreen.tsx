@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useLedger, usePorts, useSettings } from '../../hooks/contexts';
 import { useRead } from '../../hooks/useRead';
 import { countRecords } from '../../ledger/backup/recordCounts';
-import { hasReplacedLedger } from '../../ledger/backup/replacedLedger';
+import {
+  deleteReplacedLedger,
+  hasReplacedLedger,
+  swapReplacedLedger,
+} from '../../ledger/backup/replacedLedger';
 import { restoreBackup } from '../../ledger/backup/restoreBackup';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
@@ -29,14 +33,19 @@ export function RestoreScreen() {
     >
       {flow.backup ? (
         <ScrollContent>
+          {hasReplaced && <Notice isError message={t('restore.deletesEarlierData')} />}
           <BackupPreview backup={flow.backup} deviceCounts={onboarded ? deviceCounts : undefined} />
           {onboarded && <Notice message={t('restore.replacesData')} />}
-          {hasReplaced && <Notice isError message={t('restore.deletesEarlierData')} />}
         </ScrollContent>
       ) : (
         <ScrollContent>
           <Text>{t('restore.explanation')}</Text>
-          {hasReplaced && <ReplacedLedgerCard onDeleted={reload} />}
+          {hasReplaced && (
+            <ReplacedLedgerCard
+              onSwap={() => swapReplacedLedger(ledger, ports)}
+              onDelete={() => ledger.read(deleteReplacedLedger).then(reload)}
+            />
+          )}
         </ScrollContent>
       )}
     </Screen>
