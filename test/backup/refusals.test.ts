@@ -48,6 +48,7 @@ test.each([
   ['a removed trigger', 'altered', runSql('drop trigger entries_after_insert')],
   ['a missing settings row', 'altered', runSql('delete from settings')],
   ['a wrong job total', 'altered', runSql('update jobs set income_minor = 1')],
+  ['a wrong entry date range', 'altered', runSql('update jobs set last_entry_date = null')],
   ['a wrong daily total', 'altered', runSql('update daily_totals set income_minor = 1')],
   ['a missing daily total', 'altered', runSql('delete from daily_totals')],
   ['a dangling link', 'altered', runSql("pragma foreign_keys = 0; update notes set job_id = 'x'")],

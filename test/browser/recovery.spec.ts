@@ -46,3 +46,24 @@ test('a screen that throws shows a way back', async ({ page }) => {
 
   await expect(app.getByRole('heading', 'Jobs')).toBeVisible();
 });
+
+test('a full disk is a clear message, and the form is kept', async ({ page, context, baseURL }) => {
+  const app = new AppDriver(page);
+  const session = await context.newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
+  await app.openWithLedger(seedRecords);
+  await app.openJob('Boiler repair');
+  await setQuota(1);
+  // Chromium's estimate hides the real quota.
+  await page.evaluate(() => {
+    navigator.storage.estimate = async () => ({ quota: 1, usage: 1 });
+  });
+
+  await app.addEntry('Payment', { Amount: '15' });
+  await expect(app.getByRole('alert')).toContainText('storage is full');
+
+  await setQuota(undefined);
+  await app.pressButton('Save');
+  await app.expectTotals({ Balance: '€25.00' });
+});

@@ -11,7 +11,7 @@ import { addClient, addEntry, addJob, addProject, setPro } from '../support/reco
 import { createTemporaryDirectory } from '../support/testLedger';
 import { createBackupFile, restoreBackupFile } from './support/backupFiles';
 import { captureContent } from './support/ledgerContent';
-import { getRunCount, getTestOptions } from './support/runConfig';
+import { getRunCount, TEST_OPTIONS } from './support/runConfig';
 
 const RUN_COUNT = getRunCount(10);
 
@@ -66,7 +66,7 @@ async function fillLedger(ledger, { currencyCode, clients }, imagePath) {
 
 test(
   `${RUN_COUNT} generated ledgers restore on a clean install with identical rows and photos`,
-  getTestOptions(RUN_COUNT),
+  TEST_OPTIONS,
   async () => {
     const directory = createTemporaryDirectory();
     await fc.assert(

@@ -9,7 +9,7 @@ import { createTestLedger } from '../support/testLedger';
 import { createBackedUpLedger } from './support/testLedgers';
 import { restoreBackupFile } from './support/backupFiles';
 import { captureContent } from './support/ledgerContent';
-import { getRunCount, getTestOptions } from './support/runConfig';
+import { getRunCount, TEST_OPTIONS } from './support/runConfig';
 import { listAppFiles } from './support/storedFiles';
 
 const RUN_COUNT = getRunCount(60);
@@ -52,8 +52,8 @@ function applyDamage(zipBytes, { region, mutation, position, entryIndex, length 
 
 test(
   `${RUN_COUNT} damaged backups are each refused or restored identically`,
-  getTestOptions(RUN_COUNT),
-  async ({ annotate }) => {
+  TEST_OPTIONS,
+  async () => {
     const { backupPath, backupContent } = await createBackedUpLedger();
     const zipBytes = readFileSync(backupPath);
     const { ledger, ports } = await createTestLedger();
@@ -80,6 +80,6 @@ test(
       const outcome = error?.code ?? 'restored';
       countByOutcome[outcome] = (countByOutcome[outcome] ?? 0) + 1;
     }
-    await annotate(`Outcomes: ${JSON.stringify(countByOutcome)}`);
+    console.info(`Outcomes: ${JSON.stringify(countByOutcome)}`);
   },
 );

@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import { describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { isStorageFullError } from '../../src/ledger/storage/storageErrors';
 import { createNodePorts } from '../support/nodePorts';
 import { injectFaults } from './support/faultInjection';
@@ -8,7 +8,7 @@ import {
   captureStateAfterRelaunch,
   createReferenceRun,
 } from './support/referenceRun';
-import { IS_LONG_RUN } from './support/runConfig';
+import { IS_LONG_RUN, TEST_OPTIONS } from './support/runConfig';
 import { openStepRunner } from './support/stepRunner';
 import { WRITE_STEPS } from './support/writeSteps';
 
@@ -18,6 +18,9 @@ const DISTINCT_STEPS = WRITE_STEPS.flatMap(({ name, isRepeat }, stepIndex) =>
 );
 
 const { scope, states, copySnapshot } = await createReferenceRun();
+
+let faultCount = 0;
+afterAll(() => console.info(`Injected ${faultCount} faults into ${DISTINCT_STEPS.length} writes`));
 
 /** Runs the step with its 1st, 2nd, … call failing, until a run makes fewer calls than that. */
 async function* failEachCall(stepIndex, { isCrash }) {
@@ -34,6 +37,7 @@ async function* failEachCall(stepIndex, { isCrash }) {
     const liveState = isCrash ? null : await captureState(ledger);
     await ledger.close();
     if (!wasReached) return;
+    faultCount += 1;
 
     const relaunchState = await captureStateAfterRelaunch(rootDirectory);
     rmSync(rootDirectory, { recursive: true });
@@ -41,7 +45,7 @@ async function* failEachCall(stepIndex, { isCrash }) {
   }
 }
 
-describe.each(DISTINCT_STEPS)('%s', (_name, stepIndex) => {
+describe.each(DISTINCT_STEPS)('%s', TEST_OPTIONS, (_name, stepIndex) => {
   const [stateBefore, stateAfter] = states.slice(stepIndex);
 
   test('a full disk at any call is either reported with nothing changed, or harmless', async () => {

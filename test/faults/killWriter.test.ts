@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { build } from 'vite';
 import { beforeAll, expect, test } from 'vitest';
 import { captureStateAfterRelaunch, createReferenceRun } from './support/referenceRun';
-import { getRunCount, getTestOptions } from './support/runConfig';
+import { getRunCount, TEST_OPTIONS } from './support/runConfig';
 import { WRITE_STEPS } from './support/writeSteps';
 
 const RUN_COUNT = getRunCount(12);
@@ -53,8 +53,8 @@ test('the write steps end in the state that they start from', () => {
 
 test(
   `${RUN_COUNT} kills lose no acknowledged write and leave no partial one`,
-  getTestOptions(RUN_COUNT),
-  async ({ annotate }) => {
+  TEST_OPTIONS,
+  async () => {
     const startIndexes = [...WRITE_STEPS.keys()].filter((index) => !WRITE_STEPS[index].isUndo);
     const runArbitrary = fc.record({
       firstStepIndex: fc.constantFrom(...startIndexes),
@@ -76,6 +76,6 @@ test(
       }
     }
     await Promise.all(Array.from({ length: availableParallelism() }, processPendingRuns));
-    await annotate(`Interrupted ${interruptedIndexes.size} of ${WRITE_STEPS.length} write steps`);
+    console.info(`Interrupted ${interruptedIndexes.size} of ${WRITE_STEPS.length} write steps`);
   },
 );

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { unzipSync } from 'fflate';
 import { describe, expect, test, vi } from 'vitest';
-import { recoverFromBackup, shareLedgerFiles } from '../../src/ledger/backup/recovery';
+import { recoverFromDirectory, shareLedgerFiles } from '../../src/ledger/backup/recovery';
 import { stageBackup } from '../../src/ledger/backup/stageBackup';
 import { getJob } from '../../src/ledger/jobs/queries';
 import { getSettings } from '../../src/ledger/settings/queries';
@@ -73,7 +73,7 @@ test('recovery restores a backup and keeps the damaged files', async () => {
   const { ports, directory, filesBefore, backupPath, backupContent } =
     await createUnusableLedger(overwriteWithText);
 
-  await recoverFromBackup(ports.files, await stageBackup(ports, backupPath));
+  await recoverFromDirectory(ports.files, (await stageBackup(ports, backupPath)).directory);
 
   expect(await captureContent(await relaunchLedger(ports))).toEqual(backupContent);
   expect(readAllFiles(directory)).toEqual(filesBefore);

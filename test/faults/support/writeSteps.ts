@@ -21,6 +21,7 @@ import {
   updatePreferences,
 } from '../../../src/ledger/settings/commands';
 import { changeCurrency } from '../../../src/ledger/settings/currencyChange';
+import { importFile } from '../../import/support';
 import { addNote, addPhoto, PICKED_IMAGE } from '../../support/attachments';
 import {
   addClient,
@@ -31,6 +32,13 @@ import {
   buildJobForm,
 } from '../../support/records';
 import { createBackupFile, restoreBackupFile } from './backupFiles';
+
+const CLIENTS_CSV = ['name,email', 'Mario Bianchi,mario@example.com'];
+const ENTRIES_CSV = [
+  'date,job,client,project,type,amount',
+  '2027-01-10,Rewiring,Luca Verdi,Kitchen,income,250.00',
+  '2027-01-11,Rewiring,Luca Verdi,Kitchen,payment,100.00',
+];
 
 /** `run` receives the ledger, the ports, the ids from `seedRecords` and `backupPath`. */
 const defineStep = (name, run) => ({ name, run });
@@ -98,6 +106,10 @@ export const WRITE_STEPS = [
   ...addUndoStep(defineWrite('delete a job', deleteJob, ({ jobId }) => jobId)),
   ...addUndoStep(defineWrite('delete a project', deleteProject, ({ projectId }) => projectId)),
   ...addUndoStep(defineWrite('delete a client', deleteClient, (scope) => scope.joblessClientId)),
+  defineStep('import clients', ({ ledger }) => importFile(ledger, 'clients', CLIENTS_CSV)),
+  ...addUndoStep(
+    defineStep('import entries', ({ ledger }) => importFile(ledger, 'entries', ENTRIES_CSV)),
+  ),
   defineWrite('move a project', saveProject, ({ projectId, joblessClientId }) => ({
     projectId,
     form: toProjectForm({ name: 'Moved', clientId: joblessClientId }),
