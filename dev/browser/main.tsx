@@ -1,18 +1,21 @@
 import { createRoot } from 'react-dom/client';
 import { View } from 'react-native';
 import { DevPanel } from './DevPanel';
+import { enableDialogKeyboard } from './dialogKeyboard';
 import { applyLayoutDirection } from './layoutDirection';
 import { createBrowserPorts } from './ports';
 import { runPendingStartupAction } from './startupActions';
 
-function createRootById(elementId: string) {
+function getElementById(elementId: string) {
   const element = document.getElementById(elementId);
   if (!element) throw new Error(`Missing element: id=${elementId}`);
-  return createRoot(element);
+  return element;
 }
 
 const LOCK_NAME = 'ledger';
-const appRoot = createRootById('app');
+const appElement = getElementById('app');
+const appRoot = createRoot(appElement);
+enableDialogKeyboard(appElement);
 
 async function startPreview(): Promise<never> {
   const ports = await createBrowserPorts();
@@ -25,7 +28,7 @@ async function startPreview(): Promise<never> {
       <App ports={ports} />
     </View>,
   );
-  createRootById('panel').render(
+  createRoot(getElementById('panel')).render(
     <DevPanel purchases={ports.purchases} actionError={actionError} />,
   );
   // The lock is held for as long as this promise is pending, which is until the tab closes.

@@ -24,8 +24,13 @@ body {
   padding: 24px;
   text-align: center;
 }
+/* A pinch belongs to the photo viewer. The property is not inherited across scroll containers. */
+#app * {
+  touch-action: pan-x pan-y;
+}
 #app input,
-#app textarea {
+#app textarea,
+#app [tabindex='-1'] {
   outline: none;
 }
 #panel {
@@ -49,7 +54,8 @@ body {
   font: inherit;
 }
 
-@media (min-width: 900px) {
+/* A desktop shows a phone frame. A tablet gives the app its whole screen. */
+@media (min-width: 900px) and (not (pointer: coarse)) {
   body {
     align-items: center;
     justify-content: center;

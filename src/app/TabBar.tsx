@@ -33,6 +33,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               key={route.key}
               role="tab"
               aria-selected={isSelected}
+              // The labels have a fixed size, so iOS enlarges them on a long press.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`tabs.${tabName}`)}
               onPress={() => navigation.navigate(tabName)}
               style={styles.tab}
             >

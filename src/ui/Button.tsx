@@ -1,5 +1,6 @@
-import { I18nManager, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppIcon, type IconName } from './AppIcon';
+import { LAYOUT_DIRECTION } from './layoutDirection';
 import { Text } from './Text';
 import { layout, MIN_TARGET_SIZE, SPACING, useAppTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -69,7 +70,7 @@ export function IconButton({ label, icon, color, isDirectional, onPress }: IconB
       <AppIcon
         name={icon}
         color={color ?? colors.onSurfaceVariant}
-        direction={isDirectional && I18nManager.getConstants().isRTL ? 'rtl' : 'ltr'}
+        direction={isDirectional ? LAYOUT_DIRECTION : 'ltr'}
       />
     </Touchable>
   );

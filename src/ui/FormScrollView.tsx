@@ -5,14 +5,29 @@ import { useKeyboardTop } from '../hooks/useKeyboardTop';
 /** Room for the hint or error below a field. */
 const FIELD_BOTTOM_MARGIN = 32;
 
-type FormScrollViewProps = Pick<ScrollViewProps, 'children' | 'contentContainerStyle'>;
+export interface FormScrollViewProps extends Pick<
+  ScrollViewProps,
+  'children' | 'contentContainerStyle'
+> {
+  /** A descendant that is scrolled into view on the first layout. */
+  initialViewRef?: RefObject<View | null>;
+}
 
 /** Keeps the focused input in view when the keyboard shrinks the viewport, which iOS does not do. */
-export function FormScrollView(props: FormScrollViewProps) {
+export function FormScrollView({ initialViewRef, ...props }: FormScrollViewProps) {
   const isKeyboardOpen = useKeyboardTop() !== null;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
+
+  function scrollToInitialView(): void {
+    if (!contentRef.current) return;
+    initialViewRef?.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+      if (top + height <= viewport.current.height) return;
+      const centeredOffset = top - (viewport.current.height - height) / 2;
+      scrollRef.current?.scrollTo({ y: centeredOffset, animated: false });
+    });
+  }
 
   function scrollToFocusedInput(): void {
     if (!isKeyboardOpen || !contentRef.current) return;
@@ -37,7 +52,9 @@ export function FormScrollView(props: FormScrollViewProps) {
         viewport.current.offset = event.nativeEvent.contentOffset.y;
       }}
       onLayout={(event) => {
+        const isFirstLayout = viewport.current.height === 0;
         viewport.current.height = event.nativeEvent.layout.height;
+        if (isFirstLayout) scrollToInitialView();
         scrollToFocusedInput();
       }}
     />

@@ -5,7 +5,10 @@ import { Text } from './Text';
 import { layout, SPACING, useAppTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked'> {
+interface ListRowProps extends Pick<
+  TouchableProps,
+  'ref' | 'role' | 'aria-label' | 'aria-checked'
+> {
   title: ReactNode;
   subtitle?: ReactNode;
   icon?: IconName;
@@ -60,11 +63,6 @@ export function ListRow({
   );
 }
 
-/** Joins the non-empty parts of a subtitle. */
-export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
@@ -76,3 +74,5 @@ const styles = StyleSheet.create({
   body: { flex: 1, gap: 2 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: '50%' },
 });
+
+export { joinDetails } from '../i18n/textDirection';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../i18n/textDirection';
 import { toggleMember } from '../values/collections';
 import { Chip } from './Chip';
 import { Dialog } from './dialogs/Dialog';
 import type { Option } from './dialogs/OptionDialog';
 import { CheckboxRow } from './fields/CheckboxField';
-import { joinDetails } from './ListRow';
 
 interface MultiSelectChipProps<Value> {
   /** Also the chip's text while nothing is selected. */

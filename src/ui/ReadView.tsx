@@ -27,6 +27,7 @@ export function ReadView<Data>({ result, screenTitle, children }: ReadViewProps<
 
   const state = error ? (
     <EmptyState
+      isError
       icon="alert-circle-outline"
       message={describeError(t, error, 'readFailed')}
       action={{ label: t('common.retry'), onPress: reload }}

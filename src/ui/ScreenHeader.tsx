@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from './AppIcon';
 import { IconButton, type Action } from './Button';
 import { MenuDialog } from './dialogs/MenuDialog';
+import { useInitialFocus } from './dialogs/useInitialFocus';
 import { Text } from './Text';
 import { MAX_PINNED_FONT_SCALE, SPACING } from './theme';
 
@@ -16,6 +17,8 @@ export interface ScreenHeaderProps {
   /** Replaces the back button with a close button. */
   onClose?: () => void;
   onBack?: () => void;
+  /** Moves the screen reader's focus to the title. The navigator does this for a screen. */
+  autoFocus?: boolean;
 }
 
 export function ScreenHeader({
@@ -25,6 +28,7 @@ export function ScreenHeader({
   menuActions,
   onClose,
   onBack,
+  autoFocus = false,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -34,7 +38,10 @@ export function ScreenHeader({
       {onBack && !onClose && (
         <IconButton icon="arrow-left" isDirectional label={t('common.back')} onPress={onBack} />
       )}
-      <View style={[styles.titles, !onBack && !onClose && styles.leadingTitles]}>
+      <View
+        {...useInitialFocus(autoFocus)}
+        style={[styles.titles, !onBack && !onClose && styles.leadingTitles]}
+      >
         <Text
           role="heading"
           variant="titleLarge"

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { AppIcon } from './AppIcon';
 import { IconButton } from './Button';
+import { IS_RTL } from './layoutDirection';
 import { layout, MIN_TARGET_SIZE, SPACING, useAppTheme } from './theme';
 
 // Bounds the number of SQL conditions that a pasted query generates.
@@ -56,6 +57,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     // Unlike Text, TextInput does not mirror its alignment.
-    textAlign: I18nManager.getConstants().isRTL ? 'right' : 'left',
+    textAlign: IS_RTL ? 'right' : 'left',
   },
 });

@@ -1,9 +1,6 @@
-import {
-  I18nManager,
-  StyleSheet,
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-} from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { orientText } from '../i18n/textDirection';
+import { LAYOUT_DIRECTION } from './layoutDirection';
 import { useAppTheme, type AppTheme } from './theme';
 
 const TONE_COLORS = {
@@ -19,16 +16,24 @@ export interface TextProps extends NativeTextProps {
   tone?: keyof typeof TONE_COLORS;
 }
 
-export function Text({ variant = 'bodyLarge', tone = 'normal', style, ...props }: TextProps) {
+export function Text({
+  variant = 'bodyLarge',
+  tone = 'normal',
+  style,
+  children,
+  ...props
+}: TextProps) {
   const { fonts, colors } = useAppTheme();
   return (
     <NativeText
       {...props}
       style={[styles.text, fonts[variant], { color: colors[TONE_COLORS[tone]] }, style]}
-    />
+    >
+      {typeof children === 'string' ? orientText(children, LAYOUT_DIRECTION) : children}
+    </NativeText>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { writingDirection: I18nManager.getConstants().isRTL ? 'rtl' : 'ltr' },
+  text: { writingDirection: LAYOUT_DIRECTION },
 });

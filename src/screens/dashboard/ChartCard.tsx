@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import { describePeriod, describeRange } from '../../i18n/periodText';
+import { joinDetails } from '../../i18n/textDirection';
 import {
   CHART_SERIES,
   type Chart,
@@ -12,7 +13,7 @@ import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import type { BarFill } from '../../ui/charts/Bar';
 import { ChartLegend, ColumnChart, type ChartColumn } from '../../ui/charts/ColumnChart';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
 import { AmountRow } from '../../ui/ValueRow';

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useEntitlement } from '../../hooks/contexts';
-import { HeadlineAmount } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
+import { Headline } from '../../ui/Headline';
 import { AmountRow } from '../../ui/ValueRow';
 import { ENTRY_TYPES, type EntryType } from '../../values/enums';
 import {
@@ -43,14 +41,7 @@ export function EntryTotalsCard({
   const headline = getHeadline(listedTypes, totals, isPro);
   return (
     <Card label={t('totals.title')}>
-      {headline && (
-        <View accessible>
-          <Text variant="labelLarge" tone="muted">
-            {t(`totals.${headline.name}`)}
-          </Text>
-          <HeadlineAmount amount={headline.amount} />
-        </View>
-      )}
+      {headline && <Headline label={t(`totals.${headline.name}`)} amount={headline.amount} />}
       {listedTypes.length > 1 &&
         listedTypes.map((type) => (
           <AmountRow key={type} label={t(`totals.${type}`)} amount={totals[type]} />

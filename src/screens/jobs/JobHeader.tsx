@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { useLocalization, useToday } from '../../hooks/contexts';
+import { joinDetails } from '../../i18n/textDirection';
 import { isJobOverdue, type JobDetail } from '../../ledger/jobs/queries';
 import { useStackNavigation } from '../../navigation/routes';
 import { OverdueBadge } from '../../ui/Badge';
-import { joinDetails } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { layout, MAX_PINNED_FONT_SCALE } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';

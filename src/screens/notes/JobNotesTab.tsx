@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import { usePagedRead } from '../../hooks/useRead';
+import { joinDetails } from '../../i18n/textDirection';
 import { listNotes, type Note } from '../../ledger/notes/queries';
 import { useStackNavigation } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
-import { joinDetails } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';

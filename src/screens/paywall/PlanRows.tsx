@@ -1,6 +1,6 @@
-import { I18nManager } from 'react-native';
 import { useEntitlement, useLocalization, useToday } from '../../hooks/contexts';
 import { AppIcon } from '../../ui/AppIcon';
+import { LAYOUT_DIRECTION } from '../../ui/layoutDirection';
 import { ListRow } from '../../ui/ListRow';
 import { useAppTheme } from '../../ui/theme';
 import { toLocalDay } from '../../values/day';
@@ -24,7 +24,7 @@ export function CurrentPlanRow({ onPress }: { onPress?: () => void }) {
           <AppIcon
             name="chevron-right"
             color={colors.onSurfaceVariant}
-            direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
+            direction={LAYOUT_DIRECTION}
           />
         )
       }

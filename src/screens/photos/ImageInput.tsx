@@ -37,7 +37,7 @@ function ImagePreview({ label, image }: Pick<ImageInputProps, 'label' | 'image'>
       </Touchable>
       {isViewerOpen && (
         <Overlay label={label} style={layout.fill} onDismiss={closeViewer}>
-          <ScreenHeader title={label} onClose={closeViewer} />
+          <ScreenHeader autoFocus title={label} onClose={closeViewer} />
           <ImageViewer image={image} />
         </Overlay>
       )}

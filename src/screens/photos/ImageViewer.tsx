@@ -4,9 +4,10 @@ import {
 } from '@openspacelabs/react-native-zoomable-view';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, StyleSheet, View, type PanResponderGestureState } from 'react-native';
+import { StyleSheet, View, type PanResponderGestureState } from 'react-native';
 import type { ImageValue } from '../../ledger/photos/form';
 import { IconButton } from '../../ui/Button';
+import { IS_RTL } from '../../ui/layoutDirection';
 import { layout, MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { PhotoImage } from './PhotoImage';
 
@@ -45,7 +46,7 @@ export function ImageViewer({ image, onPrevious, onNext, children }: ImageViewer
       !isZoomGesture.current && Math.abs(dx) > Math.max(MIN_SWIPE_DISTANCE, Math.abs(dy));
     isZoomGesture.current = false;
     if (!isSwipe) return;
-    const isForward = I18nManager.isRTL ? dx > 0 : dx < 0;
+    const isForward = IS_RTL ? dx > 0 : dx < 0;
     if (isForward) onNext?.();
     else onPrevious?.();
   }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePagedRead } from '../../hooks/useRead';
+import { joinDetails } from '../../i18n/textDirection';
 import { toImageValue } from '../../ledger/photos/form';
 import { listPhotos, type Photo } from '../../ledger/photos/queries';
 import { useStackNavigation } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
-import { joinDetails } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';

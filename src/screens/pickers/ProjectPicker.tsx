@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { usePagedRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
+import { joinDetails } from '../../i18n/textDirection';
 import { saveProject } from '../../ledger/projects/commands';
 import { toProjectForm } from '../../ledger/projects/form';
 import { listProjects, type ProjectFilter } from '../../ledger/projects/queries';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { ChoiceList, RecordPicker, type ChoicesProps, type PickerProps } from './RecordPicker';
 
 function ProjectChoices({

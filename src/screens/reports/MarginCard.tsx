@@ -1,8 +1,7 @@
-import { View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import type { MarginFigures } from '../../ledger/reports/marginRow';
-import { HeadlineAmount } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
+import { Headline } from '../../ui/Headline';
 import { Text } from '../../ui/Text';
 import { AmountRow, ValueRow } from '../../ui/ValueRow';
 
@@ -10,12 +9,7 @@ export function MarginCard({ figures }: { figures: MarginFigures }) {
   const { t, formatPercent } = useLocalization();
   return (
     <Card label={t('totals.title')}>
-      <View accessible>
-        <Text variant="labelLarge" tone="muted">
-          {t('totals.margin')}
-        </Text>
-        <HeadlineAmount amount={figures.margin} />
-      </View>
+      <Headline label={t('totals.margin')} amount={figures.margin} />
       <ValueRow label={t('totals.marginPercent')}>
         <Text variant="titleMedium">{formatPercent(figures.marginPermille)}</Text>
       </ValueRow>

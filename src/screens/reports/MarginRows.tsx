@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import type { Localization } from '../../i18n/localization';
+import { joinDetails } from '../../i18n/textDirection';
 import type { MarginRow } from '../../ledger/reports/marginRow';
 import { AmountText } from '../../ui/AmountText';
 import { HorizontalBar } from '../../ui/charts/HorizontalBar';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { layout, useAppTheme } from '../../ui/theme';
 

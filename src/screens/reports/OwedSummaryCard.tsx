@@ -3,10 +3,9 @@ import { Divider } from 'react-native-paper';
 import { useLocalization } from '../../hooks/contexts';
 import { AGE_BANDS, type AgeBand } from '../../ledger/reports/debtAging';
 import type { OwedSummary } from '../../ledger/reports/whoOwes';
-import { HeadlineAmount } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
 import { HorizontalBar } from '../../ui/charts/HorizontalBar';
-import { Text } from '../../ui/Text';
+import { Headline } from '../../ui/Headline';
 import { useAppTheme } from '../../ui/theme';
 import { AmountRow } from '../../ui/ValueRow';
 import type { Day } from '../../values/day';
@@ -23,12 +22,11 @@ export function OwedSummaryCard({ summary, asOf }: { summary: OwedSummary; asOf:
 
   return (
     <Card label={t('totals.owed')}>
-      <View accessible>
-        <Text variant="labelLarge" tone="muted">
-          {asOf ? t('whoOwes.owedAsOf', { date: formatDay(asOf) }) : t('totals.owed')}
-        </Text>
-        <HeadlineAmount amount={owed} tone={owed > 0 ? 'owed' : 'normal'} />
-      </View>
+      <Headline
+        label={asOf ? t('whoOwes.owedAsOf', { date: formatDay(asOf) }) : t('totals.owed')}
+        amount={owed}
+        tone={owed > 0 ? 'owed' : 'normal'}
+      />
       {owed !== 0 &&
         AGE_BANDS.map((band, index) => {
           const amount = owedByAge[index] ?? ZERO_MINOR;

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
+import { joinDetails } from '../../i18n/textDirection';
 import type { UnsettledJob } from '../../ledger/reports/whoOwes';
 import { useStackNavigation } from '../../navigation/routes';
 import { AmountText } from '../../ui/AmountText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';

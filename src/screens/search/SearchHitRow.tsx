@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { Text as InlineText } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
+import { orientText } from '../../i18n/textDirection';
 import { highlightMatches } from '../../ledger/search/highlight';
 import type { SearchHit } from '../../ledger/search/searchLedger';
 import { useStackNavigation } from '../../navigation/routes';
 import { AmountText } from '../../ui/AmountText';
+import { LAYOUT_DIRECTION } from '../../ui/layoutDirection';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { useAppTheme } from '../../ui/theme';
@@ -21,7 +23,7 @@ const JOB_TAB_BY_KIND = {
 function HighlightedText({ text, terms }: { text: string; terms: readonly string[] }) {
   const { colors } = useAppTheme();
   const matchStyle = { backgroundColor: colors.primaryContainer, color: colors.onPrimaryContainer };
-  return highlightMatches(text, terms).map((segment, index) => (
+  return highlightMatches(orientText(text, LAYOUT_DIRECTION), terms).map((segment, index) => (
     <InlineText key={index} style={segment.isMatch && matchStyle}>
       {segment.text}
     </InlineText>

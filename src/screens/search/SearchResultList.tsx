@@ -10,6 +10,7 @@ import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
 import { SearchHitRow } from './SearchHitRow';
+import { useResultAnnouncement } from './useResultAnnouncement';
 
 type ListItem =
   | { type: 'heading' | 'expander'; key: string; group: SearchGroup }
@@ -49,6 +50,7 @@ export function SearchResultList({
   const { t } = useTranslation();
   const items = useMemo(() => groups.flatMap(flattenGroup), [groups]);
   const hasQuery = terms.length > 0;
+  useResultAnnouncement({ terms, groups });
 
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const termsKey = terms.join(' ');

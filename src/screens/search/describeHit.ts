@@ -1,7 +1,7 @@
 import type { Localization } from '../../i18n/localization';
+import { joinDetails } from '../../i18n/textDirection';
 import type { SearchHit } from '../../ledger/search/searchLedger';
 import type { IconName } from '../../ui/AppIcon';
-import { joinDetails } from '../../ui/ListRow';
 import { foldText, removePhoneSeparators } from '../../values/foldedText';
 import { ENTRY_ICONS } from '../shared/EntryRow';
 

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/textDirection';
 import { AppIcon } from '../../ui/AppIcon';
 import { PickerSheet } from '../../ui/dialogs/PickerSheet';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { EmptyState } from '../../ui/EmptyState';
 import { useAppTheme } from '../../ui/theme';
 import { listCurrencySigns } from '../../values/currency';

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useLocalization } from '../../hooks/contexts';
-import { joinDetails } from '../../ui/ListRow';
+import { joinDetails } from '../../i18n/textDirection';
 import { loadNamedCurrencies } from '../../values/currencyNames';
 import { CurrencyPicker } from './CurrencyPicker';
 import { SettingRow, type SettingProps } from './SettingRow';

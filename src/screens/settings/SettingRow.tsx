@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../i18n/textDirection';
 import { AppIcon, type IconName } from '../../ui/AppIcon';
 import { OptionDialog, type Option } from '../../ui/dialogs/OptionDialog';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { useAppTheme } from '../../ui/theme';
 
 export interface SettingProps<Value> {

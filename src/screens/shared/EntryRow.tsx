@@ -1,9 +1,11 @@
 import { useLocalization } from '../../hooks/contexts';
+import { describePricing } from '../../i18n/pricingText';
+import { joinDetails } from '../../i18n/textDirection';
 import type { EntryListItem } from '../../ledger/entries/list';
 import { useStackNavigation } from '../../navigation/routes';
 import { AmountText } from '../../ui/AmountText';
 import type { IconName } from '../../ui/AppIcon';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import type { EntryType } from '../../values/enums';
 import { MILLI_PER_UNIT } from '../../values/quantity';
@@ -16,21 +18,14 @@ export const ENTRY_ICONS: Record<EntryType, IconName> = {
 };
 
 export function EntryRow({ entry, showsJob }: { entry: EntryListItem; showsJob?: boolean }) {
-  const { t, formatDay, formatMoney, formatQuantity } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatDay } = localization;
   const navigation = useStackNavigation();
-  const { type, quantityMilli, unitCostMinor } = entry;
+  const { type, quantityMilli } = entry;
 
   const typeName = t(`entryType.${type}`);
   const title = entry.description ?? entry.category ?? typeName;
   const isSingleItem = type === 'material' && quantityMilli === MILLI_PER_UNIT;
-  const pricing =
-    !isSingleItem &&
-    quantityMilli !== null &&
-    unitCostMinor !== null &&
-    t(type === 'material' ? 'entries.quantityTimesCost' : 'entries.hoursTimesRate', {
-      quantity: formatQuantity(quantityMilli),
-      price: formatMoney(unitCostMinor),
-    });
 
   return (
     <ListRow
@@ -41,7 +36,7 @@ export function EntryRow({ entry, showsJob }: { entry: EntryListItem; showsJob?:
         formatDay(entry.date),
         title !== typeName && typeName,
         entry.isRefund && t('entries.refund'),
-        pricing,
+        !isSingleItem && describePricing(localization, entry),
         entry.reference,
         entry.hasReceipt && t('entries.receipt'),
       ])}

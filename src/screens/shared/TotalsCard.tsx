@@ -1,32 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmountText, HeadlineAmount } from '../../ui/AmountText';
+import { AmountText } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import type { EntryType } from '../../values/enums';
 import { calculateBalance, type Totals } from '../../values/totals';
+import { BalanceHeadline } from './BalanceHeadline';
 
 const DISPLAY_ORDER: EntryType[] = ['income', 'payment', 'expense', 'material'];
 
-/** The balance and the four totals of a job, project or client. */
+/** The balance and the four totals of a project or client. */
 export function TotalsCard({ totals, children }: { totals: Totals; children?: ReactNode }) {
   const { t } = useTranslation();
-  const balance = calculateBalance(totals);
   return (
     <Card label={t('totals.title')}>
-      <View accessible>
-        <Text variant="labelLarge" tone="muted">
-          {t('totals.balance')}
-        </Text>
-        <HeadlineAmount amount={balance} tone={balance > 0 ? 'owed' : 'normal'} />
-        {balance < 0 && (
-          <Text variant="bodyMedium" tone="muted">
-            {t('totals.paidInAdvance')}
-          </Text>
-        )}
-      </View>
+      <BalanceHeadline balance={calculateBalance(totals)} />
       <View style={layout.wrapRow}>
         {DISPLAY_ORDER.map((type) => (
           <View key={type} accessible style={styles.cell}>

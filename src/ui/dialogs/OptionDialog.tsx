@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 import { ListRow } from '../ListRow';
 import { Dialog } from './Dialog';
@@ -22,12 +22,14 @@ export function OptionList<Value extends string>({
   options,
   value,
   onSelect,
-}: OptionListProps<Value>) {
+  selectedRowRef,
+}: OptionListProps<Value> & { selectedRowRef?: Ref<View> }) {
   return (
     <View role="radiogroup" aria-label={title}>
       {options.map((option) => (
         <ListRow
           key={option.value}
+          ref={option.value === value ? selectedRowRef : undefined}
           role="radio"
           aria-checked={option.value === value}
           icon={option.value === value ? 'radiobox-marked' : 'radiobox-blank'}
@@ -47,10 +49,12 @@ export function OptionDialog<Value extends string>({
   onSelect,
   ...listProps
 }: OptionListProps<Value> & { onDismiss: () => void }) {
+  const selectedRowRef = useRef<View>(null);
   return (
-    <Dialog title={listProps.title} onDismiss={onDismiss}>
+    <Dialog title={listProps.title} initialViewRef={selectedRowRef} onDismiss={onDismiss}>
       <OptionList
         {...listProps}
+        selectedRowRef={selectedRowRef}
         onSelect={(value) => {
           onDismiss();
           onSelect(value);

@@ -23,7 +23,7 @@ export function useOverlayRegistration(): boolean {
     setOverlayIds((ids) => [...ids, overlayId]);
     return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, [overlayId, setOverlayIds]);
-  return overlayIds.at(-1) === overlayId;
+  return !overlayIds.slice(0, -1).includes(overlayId);
 }
 
 /** Renders overlays above `children`, and hides `children` from screen readers meanwhile. */

@@ -21,7 +21,7 @@ function PickerContent({ title, searchLabel, onDismiss, children }: PickerSheetP
   const [searchText, setSearchText] = useState('');
   return (
     <>
-      <ScreenHeader title={title} onClose={onDismiss} />
+      <ScreenHeader autoFocus title={title} onClose={onDismiss} />
       <SearchField
         label={searchLabel ?? t('common.search')}
         value={searchText}

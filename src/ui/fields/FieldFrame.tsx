@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
 import { SPACING } from '../theme';
 
@@ -16,6 +17,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       <Text aria-hidden variant="labelLarge" tone={error ? 'error' : 'muted'}>

@@ -35,13 +35,17 @@ export function TextField<Form extends FieldValues>({
         ref={inputRef}
         mode="outlined"
         aria-label={label}
+        accessibilityHint={error || hint}
         autoComplete="off"
         disableFullscreenUI
         value={value}
         onChangeText={setValue}
         error={Boolean(error)}
         outlineStyle={styles.outline}
-        contentStyle={inputProps.multiline && styles.multiline}
+        contentStyle={[
+          inputProps.multiline && styles.multiline,
+          inputProps.inputMode && styles.leftToRight,
+        ]}
         style={[{ backgroundColor: colors.surface }, style]}
       />
     </FieldFrame>
@@ -50,5 +54,7 @@ export function TextField<Form extends FieldValues>({
 
 const styles = StyleSheet.create({
   outline: { borderRadius: RADIUS.field },
+  // Numbers, phone numbers and email addresses have this direction in every language.
+  leftToRight: { writingDirection: 'ltr' },
   multiline: { minHeight: 88, maxHeight: 200, paddingTop: 12, paddingBottom: 12 },
 });

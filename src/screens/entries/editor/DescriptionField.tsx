@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useLocalization } from '../../../hooks/contexts';
 import { useDebouncedSearch } from '../../../hooks/useDebouncedSearch';
 import { useRead } from '../../../hooks/useRead';
+import { joinDetails } from '../../../i18n/textDirection';
 import { supportsHours } from '../../../ledger/entries/form';
 import {
   listDescriptionSuggestions,
@@ -10,7 +11,6 @@ import {
 } from '../../../ledger/entries/suggestions';
 import { Chip, ChipBar } from '../../../ui/Chip';
 import { TextField } from '../../../ui/fields/TextField';
-import { joinDetails } from '../../../ui/ListRow';
 import { formatAmountInput } from '../../../values/money';
 import type { EntryFieldProps } from './EntryFields';
 

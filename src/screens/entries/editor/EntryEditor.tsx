@@ -5,6 +5,7 @@ import { useDelete } from '../../../hooks/useDelete';
 import { useEditor } from '../../../hooks/useEditor';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useRead } from '../../../hooks/useRead';
+import { joinDetails } from '../../../i18n/textDirection';
 import { deleteEntry, saveEntry } from '../../../ledger/entries/commands';
 import type { EntryDraft } from '../../../ledger/entries/draft';
 import {
@@ -16,7 +17,6 @@ import {
 import { findJobListItem } from '../../../ledger/jobs/choices';
 import { toImageValue } from '../../../ledger/photos/form';
 import { EditorScreen } from '../../../ui/EditorScreen';
-import { joinDetails } from '../../../ui/ListRow';
 import { negateMinor } from '../../../values/money';
 import { EntryFields } from './EntryFields';
 

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateActions } from '../../../hooks/useCreateActions';
 import { useRead } from '../../../hooks/useRead';
+import { joinDetails } from '../../../i18n/textDirection';
 import type { EntryForm } from '../../../ledger/entries/form';
 import { findJobListItem, listRecentJobs } from '../../../ledger/jobs/choices';
 import type { JobListItem } from '../../../ledger/jobs/list';
 import { Chip, ChipBar } from '../../../ui/Chip';
 import { SelectInput } from '../../../ui/fields/SelectInput';
 import { useField } from '../../../ui/fields/useField';
-import { joinDetails } from '../../../ui/ListRow';
 import { JobPicker } from '../../pickers/JobPicker';
 import type { EntryFieldProps } from './EntryFields';
 

@@ -1,8 +1,9 @@
 import type { Localization } from '../../../i18n/localization';
 import { describePricing } from '../../../i18n/pricingText';
+import { joinDetails, type TextPart } from '../../../i18n/textDirection';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import { negateMinor, type Minor } from '../../../values/money';
-import { createTextFormatter, joinParts, type TextPart } from './plainText';
+import { createTextFormatter } from './plainText';
 
 /** Names an income or payment entry as the client sees it. */
 export function describeTypeForClient({ t }: Localization, { type, isRefund }: EntryLine): string {
@@ -22,8 +23,8 @@ export function createEntryFormatter(localization: Localization) {
   const { formatUserText } = createTextFormatter(localization);
 
   const formatEntry = (line: EntryLine, typeName: string, userTexts: TextPart[]) => [
-    joinParts([formatDay(line.date), typeName, formatMoney(line.signedMinor)]),
-    joinParts([
+    joinDetails([formatDay(line.date), typeName, formatMoney(line.signedMinor)]),
+    joinDetails([
       ...userTexts.map(formatUserText),
       describePricing(localization, line),
       formatUserText(line.reference),
@@ -36,7 +37,7 @@ export function createEntryFormatter(localization: Localization) {
       return formatEntry(line, typeName, [...jobNames, line.description]);
     },
     formatFullEntry(line: EntryLine, jobNames: TextPart[] = []): string[] {
-      const typeName = joinParts([
+      const typeName = joinDetails([
         t(`entryType.${line.type}`),
         line.isRefund && t('entries.refund'),
       ]);

@@ -1,22 +1,16 @@
 import type { Localization } from '../../../i18n/localization';
+import { type TextPart } from '../../../i18n/textDirection';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import type { Minor } from '../../../values/money';
 import type { DocumentTemplate } from './template';
 
 const RIGHT_TO_LEFT_MARK = '\u200f';
 
-/** An empty part is left out. */
-export type TextPart = string | null | undefined | false;
-
 interface TextLayout extends Pick<DocumentTemplate, 'title' | 'baseName'> {
   /** Each paragraph is a list of lines. */
   headerParagraphs: TextPart[][];
   formatEntryParagraph: (line: EntryLine) => TextPart[];
   footerParagraphs?: TextPart[][];
-}
-
-export function joinParts(parts: readonly TextPart[], separator = ' · '): string {
-  return parts.filter(Boolean).join(separator);
 }
 
 export function createTextTemplate(
@@ -28,7 +22,7 @@ export function createTextTemplate(
   const linePrefix = locale.language.direction === 'rtl' ? RIGHT_TO_LEFT_MARK : '';
 
   function formatParagraph(lines: readonly TextPart[]): string {
-    const text = joinParts(lines, '\n').replaceAll('\n', `\n${linePrefix}`);
+    const text = lines.filter(Boolean).join('\n').replaceAll('\n', `\n${linePrefix}`);
     return text && `${linePrefix}${text}\n\n`;
   }
 

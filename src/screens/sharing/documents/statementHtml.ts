@@ -1,11 +1,11 @@
 import type { Localization } from '../../../i18n/localization';
 import { describePricing } from '../../../i18n/pricingText';
+import { type TextPart } from '../../../i18n/textDirection';
 import type { Statement } from '../../../ledger/statements/queries';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import type { Minor } from '../../../values/money';
 import { describeBalanceForClient, describeTypeForClient } from './entryText';
 import { markup } from './markup';
-import type { TextPart } from './plainText';
 import { STATEMENT_STYLES } from './statementStyles';
 import { buildStatementNames, describeStatementPeriod } from './statementText';
 import type { DocumentTemplate } from './template';

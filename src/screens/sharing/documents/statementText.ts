@@ -1,13 +1,14 @@
 import type { Localization } from '../../../i18n/localization';
 import { describeRange } from '../../../i18n/periodText';
+import { joinDetails } from '../../../i18n/textDirection';
 import type { Statement } from '../../../ledger/statements/queries';
 import { createEntryFormatter, describeBalanceForClient } from './entryText';
-import { createTextFormatter, createTextTemplate, joinParts } from './plainText';
+import { createTextFormatter, createTextTemplate } from './plainText';
 import { buildBaseName, type DocumentTemplate } from './template';
 
 export function buildStatementNames({ t }: Localization, { client, issueDate }: Statement) {
   return {
-    title: joinParts([t('statement.title'), client.name]),
+    title: joinDetails([t('statement.title'), client.name]),
     baseName: buildBaseName([t('statement.title'), client.name, issueDate]),
   };
 }
@@ -25,14 +26,14 @@ export function createStatementText(
   const { formatField, formatAmountField, formatUserText } = createTextFormatter(localization);
   const entryFormatter = createEntryFormatter(localization);
   const { business, client, job } = statement;
-  const clientNames = joinParts([client.name, client.company].map(formatUserText));
+  const clientNames = joinDetails([client.name, client.company].map(formatUserText));
   const closingBalance = describeBalanceForClient(localization, statement.closingBalance);
 
   return createTextTemplate(localization, {
     ...buildStatementNames(localization, statement),
     headerParagraphs: [
       [
-        joinParts([t('statement.title'), formatDay(statement.issueDate)]),
+        joinDetails([t('statement.title'), formatDay(statement.issueDate)]),
         formatUserText(business.businessName),
         formatUserText(business.businessContact),
       ],

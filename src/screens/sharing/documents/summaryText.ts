@@ -1,11 +1,12 @@
 import type { Localization } from '../../../i18n/localization';
 import { describeRange } from '../../../i18n/periodText';
+import { joinDetails, type TextPart } from '../../../i18n/textDirection';
 import { formatRangeSuffix } from '../../../ledger/export/exportRequest';
 import type { JobSummary, PeriodSummary, Summary } from '../../../ledger/summaries/queries';
 import { ENTRY_TYPES, type EntryType } from '../../../values/enums';
 import { calculateBalance, calculateMargin, calculateMarginPermille } from '../../../values/totals';
 import { createEntryFormatter, describeBalanceForClient } from './entryText';
-import { createTextFormatter, createTextTemplate, joinParts, type TextPart } from './plainText';
+import { createTextFormatter, createTextTemplate } from './plainText';
 import { buildBaseName, type DocumentTemplate } from './template';
 
 function formatTypeTotals(localization: Localization, { totals }: Summary): TextPart[] {
@@ -25,7 +26,7 @@ function formatProParagraphs(localization: Localization, summary: Summary): Text
     const rows = categoryTotals.filter((row) => row.type === type);
     if (rows.every((row) => row.category === null)) return [];
     return [
-      joinParts([t(`totals.${type}`), t('summary.byCategory')]),
+      joinDetails([t(`totals.${type}`), t('summary.byCategory')]),
       ...rows.map(({ category, amount }) =>
         formatAmountField(formatUserText(category) || t('entries.noCategory'), amount),
       ),
@@ -100,7 +101,7 @@ export function createPeriodSummaryText(
   const { formatField, formatAmountField } = createTextFormatter(localization);
   const entryFormatter = createEntryFormatter(localization);
   const { range, balances } = summary;
-  const title = joinParts([t('summary.title'), describeRange(localization, range)]);
+  const title = joinDetails([t('summary.title'), describeRange(localization, range)]);
   const outstandingLabel = range.to
     ? t('totals.outstandingAsOf', { date: formatDay(range.to) })
     : t('totals.outstanding');
