@@ -8,6 +8,9 @@ import { uploadDirectory } from './browserStorage';
 
 /** Drives the app by role and name. A string name must match exactly; use a RegExp for a part. */
 export class AppDriver {
+  /** A RegExp. Set it in a test that makes the app throw, because React logs what it catches. */
+  expectedConsoleError = null;
+
   constructor(page) {
     this.page = page;
   }

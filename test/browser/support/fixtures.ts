@@ -7,10 +7,12 @@ export { expect };
 /** A test that uses `app` fails on a console error or a request to another origin. */
 export const test = baseTest.extend({
   app: async ({ page, context, baseURL }, runTest) => {
+    const app = new AppDriver(page);
     const problems = [];
     page.on('pageerror', (error) => problems.push(String(error)));
     page.on('console', (message) => {
-      if (message.type() === 'error') problems.push(message.text());
+      const isExpected = app.expectedConsoleError?.test(message.text());
+      if (message.type() === 'error' && !isExpected) problems.push(message.text());
     });
     context.on('request', (request) => {
       const url = new URL(request.url());
@@ -18,7 +20,7 @@ export const test = baseTest.extend({
     });
     await page.clock.setSystemTime(`${TEST_TODAY}T15:00:00Z`);
 
-    await runTest(new AppDriver(page));
+    await runTest(app);
 
     expect(problems).toEqual([]);
   },
