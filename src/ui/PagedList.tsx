@@ -16,6 +16,8 @@ interface PagedListProps<Row> extends Pick<
   emptyState: ReactElement;
 }
 
+// How far beyond the viewport rows are mounted, in dp.
+const DRAW_DISTANCE = 250;
 // Otherwise a row inserted at the top would land above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -46,6 +48,7 @@ export function PagedList<Row extends { id: string }>({
           ListHeaderComponent={header}
           ListEmptyComponent={emptyState}
           ItemSeparatorComponent={RowSeparator}
+          drawDistance={DRAW_DISTANCE}
           onEndReached={result.loadNextPage}
           onEndReachedThreshold={1}
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

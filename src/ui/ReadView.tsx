@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -19,11 +19,11 @@ interface ReadViewProps<Data> {
 export function ReadView<Data>({ result, screenTitle, children }: ReadViewProps<Data>) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const { data, error, reload } = result;
 
   // A screen that is closing because its record was deleted keeps its last data.
-  if (data !== undefined && !(error && isFocused)) return children(data);
+  if (data !== undefined && !(error && navigation.isFocused())) return children(data);
 
   const state = error ? (
     <EmptyState

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { usePagedRead } from '../../hooks/useRead';
 import { joinDetails } from '../../i18n/textDirection';
 import { listClients } from '../../ledger/clients/queries';
@@ -10,13 +9,12 @@ import { EmptyState } from '../../ui/EmptyState';
 import { ListRow } from '../../ui/ListRow';
 import { PagedList } from '../../ui/PagedList';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/SearchField';
+import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
 
 export function ClientsScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedSearch(searchText).trim();
+  const [search, setSearch] = useState('');
   const result = usePagedRead(listClients, { search });
   const openNewClient = () => navigation.navigate('ClientEditor', {});
   const openImport = () => navigation.navigate('Import', { kind: 'clients' });
@@ -26,7 +24,7 @@ export function ClientsScreen() {
       title={t('tabs.Clients')}
       mainAction={{ label: t('clients.new'), onPress: openNewClient }}
     >
-      <SearchField label={t('clients.search')} value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField label={t('clients.search')} onSearch={setSearch} />
       <PagedList
         result={result}
         renderRow={(client) => (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { useRead } from '../../hooks/useRead';
 import {
   searchLedger,
@@ -9,15 +8,14 @@ import {
 } from '../../ledger/search/searchLedger';
 import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
-import { SearchField } from '../../ui/SearchField';
+import { DebouncedSearchField } from '../../ui/DebouncedSearchField';
 import { SearchResultList } from './SearchResultList';
 
 const LIMIT_INCREMENT = 25;
 
 export function SearchScreen() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const query = useDebouncedSearch(searchText).trim();
+  const [query, setQuery] = useState('');
   // Raised limits apply only to the query that they were raised for.
   const [expandedRequest, setExpandedRequest] = useState<SearchRequest | null>(null);
   const request: SearchRequest = expandedRequest?.query === query ? expandedRequest : { query };
@@ -33,7 +31,7 @@ export function SearchScreen() {
 
   return (
     <Screen title={t('tabs.Search')}>
-      <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
+      <DebouncedSearchField label={t('common.search')} onSearch={setQuery} />
       <ReadView result={result}>
         {(results) => <SearchResultList results={results} onExpandGroup={expandGroup} />}
       </ReadView>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useLocalization } from '../../hooks/contexts';
 import { describePricing } from '../../i18n/pricingText';
 import { joinDetails } from '../../i18n/textDirection';
@@ -17,7 +18,12 @@ export const ENTRY_ICONS: Record<EntryType, IconName> = {
   material: 'package-variant-closed',
 };
 
-export function EntryRow({ entry, showsJob }: { entry: EntryListItem; showsJob?: boolean }) {
+interface EntryRowProps {
+  entry: EntryListItem;
+  showsJob?: boolean;
+}
+
+export const EntryRow = memo(function EntryRow({ entry, showsJob }: EntryRowProps) {
   const localization = useLocalization();
   const { t, formatDay } = localization;
   const navigation = useStackNavigation();
@@ -49,4 +55,4 @@ export function EntryRow({ entry, showsJob }: { entry: EntryListItem; showsJob?:
       )}
     </ListRow>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useLocalization, useToday } from '../../hooks/contexts';
 import type { JobListItem } from '../../ledger/jobs/list';
@@ -9,7 +10,13 @@ import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 
-export function JobRow({ job, hidesClient }: { job: JobListItem; hidesClient?: boolean }) {
+export const JobRow = memo(function JobRow({
+  job,
+  hidesClient,
+}: {
+  job: JobListItem;
+  hidesClient?: boolean;
+}) {
   const { formatDay } = useLocalization();
   const navigation = useStackNavigation();
   const today = useToday();
@@ -34,4 +41,4 @@ export function JobRow({ job, hidesClient }: { job: JobListItem; hidesClient?: b
       </View>
     </ListRow>
   );
-}
+});
