@@ -33,6 +33,12 @@ body {
 #app [tabindex='-1'] {
   outline: none;
 }
+/* A covered screen keeps its layout, as on a phone. With display: none, its list would measure
+   rows of zero height and mount ever more of them. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
 #panel {
   display: none;
 }

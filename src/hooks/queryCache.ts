@@ -17,3 +17,15 @@ export async function refreshLedgerQueries(queryClient: QueryClient): Promise<vo
   await queryClient.cancelQueries({ queryKey: [LEDGER_QUERY_KEY] });
   await queryClient.invalidateQueries({ queryKey: [LEDGER_QUERY_KEY] });
 }
+
+/** Fetches the visible queries that were invalidated, or given a new input, while hidden. */
+export function refetchStaleQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.refetchQueries(
+    {
+      queryKey: [LEDGER_QUERY_KEY],
+      type: 'active',
+      predicate: ({ state }) => state.isInvalidated || state.data === undefined,
+    },
+    { cancelRefetch: false },
+  );
+}

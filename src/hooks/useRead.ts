@@ -1,9 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useId, useMemo } from 'react';
 import type { PageRequest, Query } from '../ledger/context';
 import { useLedger, useToday } from './contexts';
-import { LEDGER_QUERY_KEY } from './queryCache';
+import { LEDGER_QUERY_KEY, refetchStaleQueries } from './queryCache';
 
 const PAGE_SIZE = 50;
 
@@ -11,11 +16,19 @@ const PAGE_SIZE = 50;
 const indexByQuery = new Map<unknown, number>();
 
 function useQueryOptions(query: unknown, input: unknown, mode: 'single' | 'paged') {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  useEffect(
+    () => navigation.addListener('focus', () => void refetchStaleQueries(queryClient)),
+    [navigation, queryClient],
+  );
+
   if (!indexByQuery.has(query)) indexByQuery.set(query, indexByQuery.size);
   return {
     queryKey: [LEDGER_QUERY_KEY, mode, indexByQuery.get(query), input, useToday()],
-    // A hidden screen keeps its data and refetches when it regains focus.
-    enabled: useIsFocused(),
+    // A hidden screen keeps its data and refetches when it regains focus. This is a callback
+    // because useIsFocused would re-render the whole screen on every navigation.
+    enabled: () => navigation.isFocused(),
     placeholderData: keepPreviousData,
   };
 }
