@@ -1,6 +1,14 @@
-import { eq, isNotNull } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { entries } from '../../db/schema';
 import type { ReadContext } from '../context';
+
+/** The subquery categories (name). It seeks once per category; DISTINCT would read every entry. */
+export const CATEGORIES_IN_USE = sql`(with recursive ascending (name) as (
+    select min(${entries.category}) from ${entries}
+    union all
+    select (select min(${entries.category}) from ${entries} where ${entries.category} > name)
+    from ascending where name is not null)
+  select name from ascending where name is not null) as categories`;
 
 /** Keeps accents, because in many languages they distinguish words. */
 function toCategoryKey(category: string): string {
@@ -23,11 +31,8 @@ export async function resolveCategory(
     .limit(1);
   if (exactMatch) return typedCategory;
 
-  const rows = await db
-    .selectDistinct({ category: entries.category })
-    .from(entries)
-    .where(isNotNull(entries.category));
-  const categories = rows.flatMap((row) => row.category ?? []);
+  const rows = await db.select({ name: sql<string>`name` }).from(CATEGORIES_IN_USE);
+  const categories = rows.map((row) => row.name);
   const typedKey = toCategoryKey(typedCategory);
   const match = categories.find(
     (category) => category !== previousCategory && toCategoryKey(category) === typedKey,

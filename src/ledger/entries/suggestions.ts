@@ -1,9 +1,10 @@
-import { and, count, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { matchesSearch } from '../../db/expressions';
 import { entries } from '../../db/schema';
 import { COST_TYPES, type CostType, type EntryType } from '../../values/enums';
 import { containsSearchTerms, foldText } from '../../values/foldedText';
 import type { ReadContext } from '../context';
+import { CATEGORIES_IN_USE } from './categories';
 import type { Entry } from './queries';
 
 const MAX_CATEGORIES = 500;
@@ -16,14 +17,16 @@ export type DescriptionSuggestion = Pick<Entry, 'category' | 'unitCostMinor'> & 
 
 /** Returns the categories in use; those most used with `type` come first. */
 export async function listCategories({ db }: ReadContext, type: EntryType): Promise<string[]> {
+  const isInCategory = eq(entries.category, sql`categories.name`);
   const rows = await db
-    .select({ category: entries.category })
-    .from(entries)
-    .where(isNotNull(entries.category))
-    .groupBy(entries.category)
-    .orderBy(desc(sql`sum(${entries.type} = ${type})`), desc(count()))
+    .select({ name: sql<string>`name` })
+    .from(CATEGORIES_IN_USE)
+    .orderBy(
+      desc(db.$count(entries, and(isInCategory, eq(entries.type, type)))),
+      desc(db.$count(entries, isInCategory)),
+    )
     .limit(MAX_CATEGORIES);
-  return rows.flatMap((row) => row.category ?? []);
+  return rows.map((row) => row.name);
 }
 
 /** Returns the latest entries of `type` with distinct descriptions that match `search`. */

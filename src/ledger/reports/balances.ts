@@ -1,4 +1,4 @@
-import { max, sql, type SQL } from 'drizzle-orm';
+import { and, max, sql, type SQL } from 'drizzle-orm';
 import { sumAmounts } from '../../db/expressions';
 import { dailyTotals, entries, jobs } from '../../db/schema';
 import type { Day } from '../../values/day';
@@ -13,27 +13,31 @@ export interface Balances {
   paidInAdvance: Minor;
 }
 
-/**
- * Returns an expression on the jobs table: the balance over the entries dated up to `asOf`, or over
- * all entries if it is null. It sums entries only for a job that has some on both sides of `asOf`.
- */
-export function selectBalance(asOf: Day | null): SQL {
+/** Subtracts the entries after `asOf`, which are few, because most reports are of a recent date. */
+function selectBalance(asOf: Day | null): SQL {
   if (asOf === null) return sql`${jobs.balanceMinor}`;
-  return sql`case
-    when ${jobs.lastEntryDate} <= ${asOf} then ${jobs.balanceMinor}
-    when ${jobs.firstEntryDate} <= ${asOf} then (
-      select sum(${entries.signedMinor} *
-        case ${entries.type} when 'income' then 1 when 'payment' then -1 else 0 end)
-      from ${entries} where ${entries.jobId} = ${jobs.id} and ${entries.date} <= ${asOf})
-    else 0 end`;
+  return sql`${jobs.balanceMinor} - iif(${jobs.lastEntryDate} <= ${asOf}, 0, (
+    select sum(${entries.signedMinor} *
+      case ${entries.type} when 'income' then 1 when 'payment' then -1 else 0 end)
+    from ${entries} where ${entries.jobId} = ${jobs.id} and ${entries.date} > ${asOf}))`;
 }
 
-/** Returns the condition that a job's balance as of `asOf` is positive. */
-export function hasDebt(asOf: Day | null): SQL {
-  if (asOf !== null) return sql`${selectBalance(asOf)} > 0`;
-  // SQLite uses the partial index unsettled_jobs_by_client only if the query repeats its condition.
-  // The unary plus rules out jobs_by_balance, which is not covering.
-  return sql`(${jobs.balanceMinor} <> 0 and +${jobs.balanceMinor} > 0)`;
+/** Matches every job that has a balance as of `asOf`, and some others, without reading entries. */
+export function mayHaveBalance(asOf: Day | null): SQL {
+  // This is the condition of the partial index unsettled_jobs_by_client.
+  const isUnsettled = sql`${jobs.balanceMinor} <> 0`;
+  if (asOf === null) return isUnsettled;
+  return sql`(${jobs.firstEntryDate} <= ${asOf} and (${jobs.lastEntryDate} > ${asOf} or ${isUnsettled}))`;
+}
+
+/**
+ * Returns the subquery job_balances (sequence, id, client_id, balance) over the entries dated up to
+ * `asOf`, or over all entries if it is null. It may omit a job whose balance is 0.
+ */
+export function selectJobBalances(asOf: Day | null, jobCondition?: SQL): SQL {
+  // LIMIT stops SQLite from flattening the subquery, which would sum a job's entries once per use.
+  return sql`(select ${jobs.sequence}, ${jobs.id}, ${jobs.clientId}, ${selectBalance(asOf)} as balance
+    from ${jobs} where ${and(mayHaveBalance(asOf), jobCondition)} limit -1) as job_balances`;
 }
 
 /** Returns null if no entry is dated after `asOf`. The result is the same, from a faster query. */
@@ -46,9 +50,6 @@ export async function normalizeAsOf({ db }: ReadContext, asOf: Day | null): Prom
 }
 
 export async function getBalances({ db }: ReadContext, asOf: Day | null): Promise<Balances> {
-  // LIMIT stops SQLite from flattening the subquery, which would sum a job's entries once per use.
-  const jobBalances = sql`(select ${selectBalance(asOf)} as balance from ${jobs}
-    ${asOf === null ? undefined : sql`limit -1`})`;
   return requireRow(
     await db
       .select({
@@ -56,7 +57,6 @@ export async function getBalances({ db }: ReadContext, asOf: Day | null): Promis
         owed: sumAmounts(sql`max(balance, 0)`),
         paidInAdvance: sumAmounts(sql`max(-balance, 0)`),
       })
-      .from(jobBalances)
-      .where(sql`balance <> 0`),
+      .from(selectJobBalances(asOf)),
   );
 }

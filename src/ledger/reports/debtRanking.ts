@@ -1,10 +1,10 @@
-import { count, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { isInList } from '../../db/expressions';
 import { jobs } from '../../db/schema';
 import type { Day } from '../../values/day';
 import { sumMinor, type Minor } from '../../values/money';
 import type { ReadContext } from '../context';
-import { hasDebt } from './balances';
+import { mayHaveBalance } from './balances';
 import { compareDays } from './debtAging';
 import { listJobDebts, type JobDebt } from './jobDebts';
 
@@ -17,35 +17,26 @@ export interface RankedDebt {
   owedSince: Day;
 }
 
-/**
- * Returns the clients that can occupy the first `rowCount` rows. A job's oldest debt lies between
- * its first and last entry dates, so these bounds exclude most clients without reading an entry.
- */
-async function findCandidateClientIds(
-  { db }: ReadContext,
-  asOf: Day | null,
-  rowCount: number,
-): Promise<string[]> {
-  const owingClients = await db
-    .select({
-      id: jobs.clientId,
-      jobCount: count(),
-      lowerBound: sql<Day>`min(${jobs.firstEntryDate})`,
-      upperBound: sql<Day>`min(${jobs.lastEntryDate})`,
-    })
-    .from(jobs)
-    .where(hasDebt(asOf))
-    .groupBy(jobs.clientId)
-    .orderBy(({ upperBound }) => upperBound);
+interface DatedDebt {
+  job: JobDebt;
+  owedSince: Day;
+}
 
-  let cumulativeJobCount = 0;
-  for (const { jobCount, upperBound } of owingClients) {
-    cumulativeJobCount += jobCount;
-    if (cumulativeJobCount >= rowCount) {
-      return owingClients.filter(({ lowerBound }) => lowerBound <= upperBound).map(({ id }) => id);
-    }
-  }
-  return owingClients.map(({ id }) => id);
+interface OwingClient {
+  oldestDebt: DatedDebt;
+  debts: DatedDebt[];
+}
+
+const CLIENTS_PER_BATCH = 25;
+
+/** Orders the clients that may owe by `earliestDate`, which none of their debts can precede. */
+function listCandidateClients({ db }: ReadContext, asOf: Day | null) {
+  return db
+    .select({ id: jobs.clientId, earliestDate: sql<Day>`min(${jobs.firstEntryDate})` })
+    .from(jobs)
+    .where(mayHaveBalance(asOf))
+    .groupBy(jobs.clientId)
+    .orderBy(({ earliestDate }) => earliestDate);
 }
 
 function getOldestDate({ unpaidDebits }: JobDebt): Day {
@@ -54,32 +45,54 @@ function getOldestDate({ unpaidDebits }: JobDebt): Day {
     .reduce((oldestDate, date) => (date < oldestDate ? date : oldestDate));
 }
 
+function compareDebts(first: DatedDebt, second: DatedDebt): number {
+  return (
+    compareDays(first.owedSince, second.owedSince) || first.job.jobSequence - second.job.jobSequence
+  );
+}
+
+/** Each client's `debts` are ordered oldest first. */
+function groupByClient(jobDebts: JobDebt[]): OwingClient[] {
+  const sortedDebts = jobDebts
+    .map((job) => ({ job, owedSince: getOldestDate(job) }))
+    .sort(compareDebts);
+  const clientsById = new Map<string, OwingClient>();
+  for (const debt of sortedDebts) {
+    const client = clientsById.get(debt.job.clientId);
+    if (client) client.debts.push(debt);
+    else clientsById.set(debt.job.clientId, { oldestDebt: debt, debts: [debt] });
+  }
+  return [...clientsById.values()];
+}
+
+function countRowsBefore(clients: OwingClient[], date: Day): number {
+  return clients
+    .filter(({ oldestDebt }) => oldestDebt.owedSince < date)
+    .reduce((rowCount, { debts }) => rowCount + debts.length, 0);
+}
+
+/** Reads clients in batches, until no unread client can be among the first `rowCount` rows. */
+async function listLeadingClients(context: ReadContext, asOf: Day | null, rowCount: number) {
+  const candidates = await listCandidateClients(context, asOf);
+  const clients: OwingClient[] = [];
+  while (candidates[0] && countRowsBefore(clients, candidates[0].earliestDate) < rowCount) {
+    const clientIds = candidates.splice(0, CLIENTS_PER_BATCH).map(({ id }) => id);
+    const jobDebts = await listJobDebts(context, asOf, isInList(jobs.clientId, clientIds));
+    clients.push(...groupByClient(jobDebts));
+  }
+  return clients.sort((first, second) => compareDebts(first.oldestDebt, second.oldestDebt));
+}
+
 /** Returns the first `rowCount` owing jobs: clients by their oldest debt, and their jobs likewise. */
 export async function rankDebts(
   context: ReadContext,
   asOf: Day | null,
   rowCount: number,
 ): Promise<RankedDebt[]> {
-  const clientIds = await findCandidateClientIds(context, asOf, rowCount);
-  const jobDebts = await listJobDebts(context, asOf, isInList(jobs.clientId, clientIds));
-  const sortedDebts = jobDebts
-    .map((job) => ({ job, owedSince: getOldestDate(job) }))
-    .sort(
-      (first, second) =>
-        compareDays(first.owedSince, second.owedSince) ||
-        first.job.jobSequence - second.job.jobSequence,
-    );
-
-  const debtsByClient = new Map<string, typeof sortedDebts>();
-  for (const debt of sortedDebts) {
-    const clientDebts = debtsByClient.get(debt.job.clientId);
-    if (clientDebts) clientDebts.push(debt);
-    else debtsByClient.set(debt.job.clientId, [debt]);
-  }
-
-  const rankedDebts = [...debtsByClient.values()].flatMap((clientDebts) => {
-    const clientAmount = sumMinor(clientDebts.map(({ job }) => job.balance));
-    return clientDebts.map(({ job, owedSince }) => ({
+  const clients = await listLeadingClients(context, asOf, rowCount);
+  const rankedDebts = clients.flatMap(({ debts }) => {
+    const clientAmount = sumMinor(debts.map(({ job }) => job.balance));
+    return debts.map(({ job, owedSince }) => ({
       jobSequence: job.jobSequence,
       amount: job.balance,
       clientAmount,

@@ -1,9 +1,11 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { isWithinRange } from '../../db/expressions';
 import { entries, jobs } from '../../db/schema';
 import type { Day } from '../../values/day';
 import { toMinor, type Minor } from '../../values/money';
+import type { DayRange } from '../../values/period';
 import type { ReadContext } from '../context';
-import { hasDebt, selectBalance } from './balances';
+import { selectJobBalances } from './balances';
 import { findUnpaidDebits, type Debit } from './debtAging';
 
 export interface JobDebt {
@@ -13,16 +15,25 @@ export interface JobDebt {
   unpaidDebits: Debit[];
 }
 
-/** Returns a correlated subquery for the job's Debit objects, as a JSON array. */
-function selectDebitsJson(asOf: Day | null): SQL<string> {
-  const isDebitOfJob = and(
-    eq(entries.jobId, jobs.id),
-    asOf ? lte(entries.date, asOf) : undefined,
+function isDebitOfJob(jobId: SQLWrapper, range: DayRange): SQL | undefined {
+  return and(
+    eq(entries.jobId, jobId),
+    isWithinRange(entries.date, range),
     sql`${entries.type} = iif(${entries.signedMinor} > 0, 'income', 'payment')`,
   );
+}
+
+/** Returns the condition that a job has a debit dated `from` to `to`. */
+export function hasDebitBetween(from: Day, to: Day | null): SQL {
+  return sql`(${gte(jobs.lastEntryDate, from)}
+    and exists (select 1 from ${entries} where ${isDebitOfJob(jobs.id, { from, to })}))`;
+}
+
+/** Returns a subquery on job_balances for the job's Debit objects, as a JSON array. */
+function selectDebitsJson(asOf: Day | null): SQL<string> {
   return sql`(select json_group_array(json_object(
       'date', ${entries.date}, 'amount', abs(${entries.signedMinor}), 'type', ${entries.type}))
-    from ${entries} where ${isDebitOfJob})`;
+    from ${entries} where ${isDebitOfJob(sql`job_balances.id`, { from: null, to: asOf })})`;
 }
 
 /** Returns the jobs that match `jobCondition` and have a positive balance as of `asOf`. */
@@ -33,13 +44,13 @@ export async function listJobDebts(
 ): Promise<JobDebt[]> {
   const rows = await db
     .select({
-      jobSequence: jobs.sequence,
-      clientId: jobs.clientId,
-      balance: sql<number>`${selectBalance(asOf)}`.mapWith(toMinor),
+      jobSequence: sql<number>`sequence`,
+      clientId: sql<string>`client_id`,
+      balance: sql<number>`balance`.mapWith(toMinor),
       debitsJson: selectDebitsJson(asOf),
     })
-    .from(jobs)
-    .where(and(jobCondition, hasDebt(asOf)));
+    .from(selectJobBalances(asOf, jobCondition))
+    .where(sql`balance > 0`);
   return rows.map(({ jobSequence, clientId, balance, debitsJson }) => ({
     jobSequence,
     clientId,

@@ -1,14 +1,14 @@
-import { eq, gte, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isInList } from '../../db/expressions';
 import { clients, jobs } from '../../db/schema';
 import { addDays, type Day } from '../../values/day';
 import { toMinor, type Minor } from '../../values/money';
 import type { PageRequest, ReadContext } from '../context';
 import { requireRow } from '../records';
-import { getBalances, normalizeAsOf, selectBalance, type Balances } from './balances';
+import { getBalances, normalizeAsOf, selectJobBalances, type Balances } from './balances';
 import { MAX_BOUNDED_AGE, splitByAgeBand } from './debtAging';
 import { rankDebts } from './debtRanking';
-import { listJobDebts } from './jobDebts';
+import { hasDebitBetween, listJobDebts } from './jobDebts';
 
 // Both queries report on the entries dated up to `asOf`, or on every entry if it is null.
 
@@ -41,27 +41,24 @@ export async function getOwedSummary(context: ReadContext, asOf: Day | null): Pr
   const agingDate = getAgingDate(asOf, context.today);
   const cutoffDate = await normalizeAsOf(context, asOf);
   const balances = await getBalances(context, cutoffDate);
-  const hasRecentEntry = gte(jobs.lastEntryDate, addDays(agingDate, -MAX_BOUNDED_AGE));
-  const recentDebts = await listJobDebts(context, cutoffDate, hasRecentEntry);
+  const hasRecentDebit = hasDebitBetween(addDays(agingDate, -MAX_BOUNDED_AGE), cutoffDate);
+  const recentDebts = await listJobDebts(context, cutoffDate, hasRecentDebit);
   const unpaidDebits = recentDebts.flatMap((debt) => debt.unpaidDebits);
   return { ...balances, owedByAge: splitByAgeBand(balances.owed, unpaidDebits, agingDate) };
 }
 
 function listAdvances({ db }: ReadContext, asOf: Day | null, { offset, limit }: PageRequest) {
-  const balance = selectBalance(asOf);
   return db
     .select({
-      jobSequence: jobs.sequence,
-      amount: sql<number>`-${balance}`.mapWith(toMinor),
-      clientAmount: sql<number>`-sum(${balance}) over (partition by ${clients.sequence})`.mapWith(
-        toMinor,
-      ),
+      jobSequence: sql<number>`job_balances.sequence`,
+      amount: sql<number>`-balance`.mapWith(toMinor),
+      clientAmount: sql<number>`-sum(balance) over (partition by client_id)`.mapWith(toMinor),
       owedSince: sql<null>`null`,
     })
-    .from(jobs)
-    .innerJoin(clients, eq(clients.id, jobs.clientId))
-    .where(sql`${balance} < 0`)
-    .orderBy(clients.nameRank, clients.sequence, jobs.sequence)
+    .from(selectJobBalances(asOf))
+    .innerJoin(clients, eq(clients.id, sql`client_id`))
+    .where(sql`balance < 0`)
+    .orderBy(clients.nameRank, clients.sequence, sql`job_balances.sequence`)
     .limit(limit)
     .offset(offset);
 }
