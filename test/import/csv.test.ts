@@ -66,6 +66,11 @@ test('keeps the commas of a file with one column', async () => {
   expect(records).toMatchObject([{ name: 'Rossi, Anna' }]);
 });
 
+test('finds the delimiter of a file whose headers are unknown', async () => {
+  const [table] = await readTables('entries', ['Quand;Quoi', '2026-01-05;a, b, c', '2026-01-06;d']);
+  expect(table.headers).toEqual(['Quand', 'Quoi']);
+});
+
 test('keeps the first row of a file without a header', async () => {
   const [table] = await readTables('entries', ['2026-01-05,expense,5', '2026-01-06,expense,6']);
   expect(table.rows).toHaveLength(2);

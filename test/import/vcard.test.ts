@@ -11,6 +11,7 @@ test.each([
     ['FN;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:Jos=C3=', '=A9 M=C3=BCller', 'TEL;CELL:555'],
     { name: 'José Müller', phone: '555' },
   ],
+  ['spaces after a soft line break', ['FN;QUOTED-PRINTABLE:An=  ', 'na'], { name: 'Anna' }],
   ['a named code page', ['FN;CHARSET=Windows-1252;QUOTED-PRINTABLE:Zo=EB'], { name: 'Zoë' }],
   ['only a structured name', ['N:Rossi;Anna;Maria;;'], { name: 'Anna Maria Rossi' }],
   ['only a company', ['FN:', 'ORG:Quay Dental;Reception'], { name: 'Quay Dental' }],

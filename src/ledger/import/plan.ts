@@ -7,7 +7,7 @@ import type { ImportProblem } from './problems';
 /** The id of a stored record, or the index of a new one in its NewRecords list. */
 export type RecordReference = string | number;
 
-export interface NewJob {
+interface NewJob {
   title: string;
   client: RecordReference;
   project: RecordReference | null;

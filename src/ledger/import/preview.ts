@@ -26,7 +26,7 @@ interface ClientsPreview extends ParsedRows<ClientValues>, ImportPlan<ClientValu
   kind: 'clients';
 }
 
-export interface EntriesPreview extends ParsedRows<ImportedEntry>, ImportPlan<ImportedEntry> {
+interface EntriesPreview extends ParsedRows<ImportedEntry>, ImportPlan<ImportedEntry> {
   kind: 'entries';
   interpretation: Interpretation;
   jobDefaults: JobDefaults;

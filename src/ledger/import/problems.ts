@@ -1,7 +1,7 @@
 import type { FieldError } from '../../values/fieldError';
 import type { ImportField } from './columns/fields';
 
-export type ImportProblemCode =
+type ImportProblemCode =
   | 'extraCells'
   | 'unreadableContact'
   | 'ambiguousDateOrder'

@@ -4,12 +4,12 @@ import { useTask } from '../../hooks/useTask';
 import { describeError } from '../../i18n/errorText';
 import { describeFileError } from '../../i18n/importText';
 import { buildImportVocabulary } from '../../i18n/importVocabulary';
+import { scaleProgress } from '../../ledger/backup/progress';
 import type { ImportKind } from '../../ledger/import/columns/fields';
 import { commitImport } from '../../ledger/import/commit';
 import { consumePickedFile, pickImportFile } from '../../ledger/import/pickFile';
 import { previewImport, type ImportPreview, type ImportRequest } from '../../ledger/import/preview';
 import { readImportTables, type ImportTable } from '../../ledger/import/readTables';
-import type { TaskOptions } from '../../values/task';
 
 /** A file that has been read, the user's choices for it, and the preview that they give. */
 export interface ImportDraft extends ImportRequest {
@@ -19,10 +19,6 @@ export interface ImportDraft extends ImportRequest {
 }
 
 export type UpdateDraft = (changes: Partial<ImportRequest>) => void;
-
-function toHalfProgress({ signal, onProgress }: TaskOptions, start: number): TaskOptions {
-  return { signal, onProgress: (fraction) => onProgress?.(start + fraction / 2) };
-}
 
 export function useImport(onImported: () => void) {
   const ledger = useLedger();
@@ -46,10 +42,10 @@ export function useImport(onImported: () => void) {
       const tables = await readImportTables(
         bytes,
         { kind, vocabulary },
-        toHalfProgress(options, 0),
+        scaleProgress(options, 0, 0.5),
       );
       const request = { table: tables[0], choices: {} };
-      const preview = await ledger.read(previewImport, request, toHalfProgress(options, 0.5));
+      const preview = await ledger.read(previewImport, request, scaleProgress(options, 0.5, 1));
       setDraft({ fileName: file.fileName, tables, ...request, preview });
     });
   }

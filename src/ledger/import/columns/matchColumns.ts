@@ -2,7 +2,6 @@ import { toKeyword } from '../keys';
 import type { SheetLayout } from '../sheetLayout';
 import type { ImportVocabulary } from '../vocabulary';
 import {
-  findColumnIndex,
   hasAnyField,
   PART_SEPARATORS,
   removeFields,

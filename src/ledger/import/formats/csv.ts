@@ -10,7 +10,7 @@ const CHUNK_LENGTH = 32 * 1024;
 // Papa parses an unfinished row again with every chunk, so an open quote takes quadratic time.
 const MAX_CHUNKS_PER_ROW = 64;
 
-/** Rates how much `cells` resemble a header row; higher is better. */
+/** The number of known headers among `cells`, plus a fraction that grows with their count. */
 type ScoreHeader = (cells: Cell[]) => number;
 
 /** Splitting at LF also covers CRLF and a mix of both. */
@@ -32,7 +32,13 @@ function detectDelimiter(text: string, scoreHeader: ScoreHeader): string | undef
       newline,
       preview: HEADER_SEARCH_ROW_COUNT,
     });
-    return Math.max(0, ...data.map(scoreHeader));
+    const rowScores = data
+      .map(scoreHeader)
+      .filter(Boolean)
+      .sort((first, second) => second - first);
+    const [bestScore = 0] = rowScores;
+    // Without a known header, the median row's width decides.
+    return bestScore >= 1 ? bestScore : (rowScores[Math.floor(rowScores.length / 2)] ?? 0);
   });
   return delimiters[scores.indexOf(Math.max(...scores))];
 }

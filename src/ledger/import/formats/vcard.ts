@@ -7,7 +7,7 @@ import { decodeText } from './text';
 /** The field of each cell that `readVCardRows` returns. */
 export const VCARD_FIELDS = ['name', 'company', 'phone', 'email', 'address', 'notes'] as const;
 
-const QUOTED_PRINTABLE_PROPERTY = /QUOTED-PRINTABLE[^:\n]*:(?:.*=\r\n(?!END:VCARD))+/gi;
+const QUOTED_PRINTABLE_PROPERTY = /QUOTED-PRINTABLE[^:\n]*:(?:.*=[ \t]*\r\n(?!END:VCARD))+/gi;
 
 export function isVCardText(text: string): boolean {
   return /^\s*BEGIN:VCARD/i.test(text);
@@ -17,7 +17,7 @@ export function isVCardText(text: string): boolean {
 function normalizeCard(cardBody: string): string {
   return `BEGIN:VCARD\nVERSION:3.0${cardBody}`
     .replace(/\r{0,2}\n|\r/g, '\r\n')
-    .replace(QUOTED_PRINTABLE_PROPERTY, (lines) => lines.replaceAll('=\r\n', ''));
+    .replace(QUOTED_PRINTABLE_PROPERTY, (lines) => lines.replace(/=[ \t]*\r\n/g, ''));
 }
 
 /** Searches the names and the values, because vCard 2.1 allows a value without a name. */

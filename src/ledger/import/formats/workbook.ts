@@ -7,8 +7,8 @@ import { readFormatKinds } from './workbookStyles';
 import { readSharedStrings, readWorksheetRows } from './worksheet';
 import { decodeEntities, listElements } from './xml';
 
-// Ready-made xlsx readers need Worker or TextDecoder, or parse a sheet in one call that blocks
-// Hermes for seconds. Here fflate unzips, and saxen parses the XML in chunks.
+// read-excel-file needs Worker, which Hermes lacks, and parses a whole sheet in one blocking
+// call. Here fflate unzips, and saxen parses the XML in chunks.
 
 function unzipParts(bytes: Uint8Array, filter: (file: UnzipFileInfo) => boolean) {
   try {
@@ -29,10 +29,15 @@ function sumUnpackedBytes(bytes: Uint8Array): number {
 }
 
 /** `target` is relative to xl/, or absolute. */
-function readPart(bytes: Uint8Array, target: string): string {
+async function readPart(
+  bytes: Uint8Array,
+  target: string,
+  checkpoint: Checkpoint,
+): Promise<string> {
   const path = target.startsWith('/') ? target.slice(1) : `xl/${target}`;
   const part = unzipParts(bytes, (file) => file.name === path)[path];
   if (!part) throw new ImportFileError('unreadableWorkbook');
+  await checkpoint(0);
   return decodeText(part);
 }
 
@@ -43,21 +48,21 @@ export async function readWorkbookSheets(
 ): Promise<Sheet[]> {
   if (sumUnpackedBytes(bytes) > MAX_BYTE_COUNT) throw new ImportFileError('tooLarge');
   const setupCheckpoint = scaleCheckpoint(checkpoint, 0, 0);
-  const workbookXml = readPart(bytes, 'workbook.xml');
-  const relationshipsXml = readPart(bytes, '_rels/workbook.xml.rels');
+  const workbookXml = await readPart(bytes, 'workbook.xml', setupCheckpoint);
+  const relationshipsXml = await readPart(bytes, '_rels/workbook.xml.rels', setupCheckpoint);
   const relationships = await listElements(relationshipsXml, 'Relationship', setupCheckpoint);
   const [properties] = await listElements(workbookXml, 'workbookPr', setupCheckpoint);
   const sheetElements = await listElements(workbookXml, 'sheet', setupCheckpoint);
 
-  function readOptionalPart(typeName: string): string {
+  async function readOptionalPart(typeName: string): Promise<string> {
     const target = relationships.find(({ Type }) => Type?.endsWith(`/${typeName}`))?.Target;
-    return target === undefined ? '<empty/>' : readPart(bytes, target);
+    return target === undefined ? '<empty/>' : readPart(bytes, target, setupCheckpoint);
   }
   const tables = {
     uses1904Epoch: properties?.date1904 === '1' || properties?.date1904 === 'true',
-    formatKinds: await readFormatKinds(readOptionalPart('styles'), setupCheckpoint),
+    formatKinds: await readFormatKinds(await readOptionalPart('styles'), setupCheckpoint),
     sharedStrings: await readSharedStrings(
-      readOptionalPart('sharedStrings'),
+      await readOptionalPart('sharedStrings'),
       scaleCheckpoint(checkpoint, 0, 0.2),
     ),
   };
@@ -67,9 +72,10 @@ export async function readWorkbookSheets(
   const sheets: Sheet[] = [];
   for (const [index, { name = '', 'r:id': relationshipId }] of visibleSheets.entries()) {
     const target = relationships.find(({ Id }) => Id === relationshipId)?.Target ?? '';
-    const rows = await readWorksheetRows(readPart(bytes, target), tables, (fraction) =>
-      sheetsCheckpoint((index + fraction) / visibleSheets.length),
-    );
+    const sheetCheckpoint: Checkpoint = (fraction) =>
+      sheetsCheckpoint((index + fraction) / visibleSheets.length);
+    const xml = await readPart(bytes, target, sheetCheckpoint);
+    const rows = await readWorksheetRows(xml, tables, sheetCheckpoint);
     sheets.push({ name: decodeEntities(name), rows });
   }
   return sheets;
