@@ -124,3 +124,20 @@ test('a balance above 2^53 is reported as inexact, and its job stays listed', as
     { title: 'Boiler', amount: NaN },
   ]);
 });
+
+test('the oldest debt is first although many clients have older, settled charges', async () => {
+  const recentDebts = Array.from({ length: 30 }, (_, index) => {
+    const names = { client: `Client ${index}`, job: `Job ${index}` };
+    return [
+      buildCharge(100, 900, names),
+      buildPayment(100, 890, names),
+      buildCharge(100, 5, names),
+    ];
+  });
+  const oldestDebt = buildCharge(100, 400, { job: 'Roof' });
+  const { ledger } = await createReportLedger([...recentDebts.flat(), oldestDebt]);
+
+  const rows = await ledger.read(listUnsettledJobs, { asOf: null, offset: 0, limit: 2 });
+
+  expect(rows.map((row) => row.title)).toEqual(['Roof', 'Job 0']);
+});

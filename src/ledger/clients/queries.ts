@@ -5,6 +5,7 @@ import { OPEN_JOB_STATUSES } from '../../values/enums';
 import type { Totals } from '../../values/totals';
 import type { PageRequest, ReadContext } from '../context';
 import { requireRow } from '../records';
+import { getBalances, type Balances } from '../reports/balances';
 
 export type Client = typeof clients.$inferSelect;
 
@@ -14,6 +15,7 @@ export interface ClientListItem extends Pick<Client, 'id' | 'name' | 'company'> 
 
 export interface ClientDetail extends Client {
   totals: Totals;
+  balances: Balances;
   jobCount: number;
   projectCount: number;
 }
@@ -35,7 +37,8 @@ export async function getClientDetail(
       .where(eq(jobs.clientId, clientId)),
   );
   const projectCount = await db.$count(projects, eq(projects.clientId, clientId));
-  return { ...client, ...jobSummary, projectCount };
+  const balances = await getBalances(context, null, eq(jobs.clientId, clientId));
+  return { ...client, ...jobSummary, balances, projectCount };
 }
 
 export async function listClients(

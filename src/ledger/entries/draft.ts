@@ -1,7 +1,7 @@
 import type { EntryType } from '../../values/enums';
 import type { Minor } from '../../values/money';
 import type { ReadContext } from '../context';
-import { listRecentJobs } from '../jobs/choices';
+import { findDefaultJobId } from '../jobs/choices';
 import { findReceipt } from '../photos/queries';
 import type { EntryValues } from './form';
 import { getEntry, type Entry } from './queries';
@@ -33,7 +33,7 @@ export async function loadEntryDraft(
   }
   return {
     initialValues: {
-      jobId: jobId ?? (await listRecentJobs(context))[0]?.id,
+      jobId: jobId ?? (await findDefaultJobId(context)),
       type: type ?? (await getLastCostType(context)),
       amountMinor,
       date: context.today,

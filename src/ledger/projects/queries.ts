@@ -6,6 +6,7 @@ import type { Totals } from '../../values/totals';
 import { getClient } from '../clients/queries';
 import type { PageRequest, ReadContext } from '../context';
 import { requireRow } from '../records';
+import { getBalances, type Balances } from '../reports/balances';
 
 export type Project = typeof projects.$inferSelect;
 
@@ -23,6 +24,7 @@ export interface ProjectListItem extends Pick<Project, 'id' | 'name' | 'status'>
 export interface ProjectDetail extends Project {
   clientName: string;
   totals: Totals;
+  balances: Balances;
   jobCount: number;
 }
 
@@ -42,7 +44,8 @@ export async function getProjectDetail(
       .from(jobs)
       .where(eq(jobs.projectId, projectId)),
   );
-  return { ...project, ...jobSummary, clientName: client.name };
+  const balances = await getBalances(context, null, eq(jobs.projectId, projectId));
+  return { ...project, ...jobSummary, balances, clientName: client.name };
 }
 
 export async function listProjects(

@@ -49,7 +49,11 @@ export async function normalizeAsOf({ db }: ReadContext, asOf: Day | null): Prom
   return lastDate !== null && lastDate > asOf ? asOf : null;
 }
 
-export async function getBalances({ db }: ReadContext, asOf: Day | null): Promise<Balances> {
+export async function getBalances(
+  { db }: ReadContext,
+  asOf: Day | null,
+  jobCondition?: SQL,
+): Promise<Balances> {
   return requireRow(
     await db
       .select({
@@ -57,6 +61,6 @@ export async function getBalances({ db }: ReadContext, asOf: Day | null): Promis
         owed: sumAmounts(sql`max(balance, 0)`),
         paidInAdvance: sumAmounts(sql`max(-balance, 0)`),
       })
-      .from(selectJobBalances(asOf)),
+      .from(selectJobBalances(asOf, jobCondition)),
   );
 }

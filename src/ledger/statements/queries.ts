@@ -1,4 +1,5 @@
-import { entries } from '../../db/schema';
+import { eq } from 'drizzle-orm';
+import { entries, jobs } from '../../db/schema';
 import { addDays, type Day } from '../../values/day';
 import { sumMinor, ZERO_MINOR, type Minor } from '../../values/money';
 import { UNBOUNDED_RANGE, type DayRange } from '../../values/period';
@@ -8,6 +9,7 @@ import type { ReadContext } from '../context';
 import { matchesEntryFilter, type EntryFilter } from '../entries/filter';
 import { getEntryTotals } from '../entries/totals';
 import { getJob, type Job } from '../jobs/queries';
+import { getBalances, type Balances } from '../reports/balances';
 import { getSettings, type Settings } from '../settings/queries';
 import { CLIENT_ENTRY_TYPES, getEntryListing, type EntryListing } from '../summaries/entryLines';
 
@@ -24,6 +26,8 @@ export interface Statement {
   charges: Minor;
   payments: Minor;
   closingBalance: Minor;
+  /** As of the end of `range`. */
+  balances: Balances;
   listing: EntryListing;
 }
 
@@ -58,6 +62,7 @@ export async function getStatement(
   const filter = toEntryFilter(scope);
   const openingBalance = await getOpeningBalance(context, filter);
   const totals = await getEntryTotals(context, filter);
+  const jobCondition = job ? eq(jobs.id, job.id) : eq(jobs.clientId, clientId);
   return {
     issueDate: context.today,
     business: await getSettings(context),
@@ -68,6 +73,7 @@ export async function getStatement(
     charges: totals.income,
     payments: totals.payment,
     closingBalance: sumMinor([openingBalance, calculateBalance(totals)]),
+    balances: await getBalances(context, range.to, jobCondition),
     listing: await getEntryListing(context, filter, openingBalance),
   };
 }
