@@ -1,5 +1,5 @@
 import 'i18next';
-import type english from './catalogs/en';
+import type english from './catalogs/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,5 +1,5 @@
 import type { LayoutDirection } from '../ports/device';
-import english from './catalogs/en';
+import english from './catalogs/en.json';
 
 export interface Language {
   /** BCP 47. */
@@ -22,6 +22,6 @@ export const LANGUAGES: Language[] = [
     tag: 'it',
     nativeName: 'Italiano',
     direction: 'ltr',
-    loadCatalog: () => import('./catalogs/it'),
+    loadCatalog: () => import('./catalogs/it.json'),
   },
 ];

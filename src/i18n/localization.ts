@@ -3,7 +3,7 @@ import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { Day } from '../values/day';
 import type { DateFormat } from '../values/enums';
 import { createBidiIsolates } from './bidi';
-import english from './catalogs/en';
+import english from './catalogs/en.json';
 import { createDateFormatter } from './dateFormatter';
 import type { ResolvedLocale } from './locale';
 import { createNumberFormatter, type NumberSettings } from './numberFormatter';

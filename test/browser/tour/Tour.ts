@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import escapeRegExp from 'lodash/escapeRegExp';
 import get from 'lodash/get';
@@ -7,11 +7,7 @@ import { LANGUAGES } from '../../../src/i18n/languages';
 const BIDI_CONTROLS = '[\\u200e\\u200f\\u2066-\\u2069]*';
 
 function readCatalog(language) {
-  const directory = `src/i18n/catalogs/${language}`;
-  const fileNames = readdirSync(directory).filter((name) => name.endsWith('.json'));
-  return Object.assign(
-    ...fileNames.map((name) => JSON.parse(readFileSync(`${directory}/${name}`))),
-  );
+  return JSON.parse(readFileSync(`src/i18n/catalogs/${language}.json`));
 }
 
 /** Resolves after three frames without a change to the page. */
