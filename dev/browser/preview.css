@@ -15,9 +15,10 @@ body {
 }
 #app {
   flex: 1;
+  min-width: 0;
   display: flex;
   flex-direction: column;
-  overflow: hidden;
+  overflow: clip;
 }
 #app > p {
   margin: auto;

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from './AppIcon';
+import { useHasLargeFont } from './fontScale';
+import { LAYOUT_DIRECTION } from './layoutDirection';
 import { Text } from './Text';
 import { layout, SPACING, useAppTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -14,6 +16,8 @@ interface ListRowProps extends Pick<
   icon?: IconName;
   /** Shown at the end of the title line. */
   trailing?: ReactNode;
+  /** Hints at what a press opens. With a large font, the text gets its space instead. */
+  trailingIcon?: 'menu-down' | 'chevron-right';
   isDestructive?: boolean;
   onPress?: () => void;
   /** Shown below the subtitle. */
@@ -25,12 +29,14 @@ export function ListRow({
   subtitle,
   icon,
   trailing,
+  trailingIcon,
   isDestructive,
   onPress,
   children,
   ...props
 }: ListRowProps) {
   const { colors } = useAppTheme();
+  const hasLargeFont = useHasLargeFont();
   const content = (
     <>
       {icon && <AppIcon name={icon} color={isDestructive ? colors.error : colors.primary} />}
@@ -39,7 +45,7 @@ export function ListRow({
           <Text
             variant="titleMedium"
             tone={isDestructive ? 'error' : 'normal'}
-            style={styles.title}
+            style={[styles.title, !hasLargeFont && styles.titleColumn]}
           >
             {title}
           </Text>
@@ -52,6 +58,9 @@ export function ListRow({
         ) : null}
         {children}
       </View>
+      {trailingIcon && !hasLargeFont && (
+        <AppIcon name={trailingIcon} color={colors.onSurfaceVariant} direction={LAYOUT_DIRECTION} />
+      )}
     </>
   );
   return onPress ? (
@@ -72,7 +81,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   body: { flex: 1, gap: 2 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: '50%' },
+  title: { flexGrow: 1, flexShrink: 1 },
+  titleColumn: { flexBasis: '50%', minWidth: '50%' },
 });
 
 export { joinDetails } from '../i18n/textDirection';

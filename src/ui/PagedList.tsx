@@ -7,13 +7,13 @@ import { layout } from './theme';
 
 interface PagedListProps<Row> extends Pick<
   FlashListProps<Row>,
-  'numColumns' | 'ItemSeparatorComponent'
+  'numColumns' | 'ItemSeparatorComponent' | 'ListFooterComponent'
 > {
   result: PagedReadResult<Row>;
   /** Rows are recycled, so a row component must not hold state. */
   renderRow: (row: Row, previousRow: Row | undefined) => ReactElement;
   header?: ReactElement;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
 }
 
 // How far beyond the viewport rows are mounted, in dp.

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { ReadResult } from '../hooks/useRead';
 import { describeError } from '../i18n/errorText';
+import { isRefusal } from '../values/refusal';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { SPACING, useAppTheme } from './theme';
@@ -30,7 +31,11 @@ export function ReadView<Data>({ result, screenTitle, children }: ReadViewProps<
       isError
       icon="alert-circle-outline"
       message={describeError(t, error, 'readFailed')}
-      action={{ label: t('common.retry'), onPress: reload }}
+      action={
+        isRefusal(error, 'notFound')
+          ? { label: t('common.close'), onPress: () => navigation.goBack() }
+          : { label: t('common.retry'), onPress: reload }
+      }
     />
   ) : (
     <ActivityIndicator

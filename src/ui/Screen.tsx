@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import type { Action } from './Button';
+import { useDoubleTapGuard } from './DoubleTapGuard';
 import { MessageBar } from './feedback/MessageBar';
+import { PinnedContent } from './fontScale';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { layout, MAX_PINNED_FONT_SCALE, SPACING, useAppTheme } from './theme';
@@ -34,6 +36,7 @@ export function Screen({
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const hasBackButton = !isTab && navigation.canGoBack();
+  useDoubleTapGuard();
 
   return (
     <KeyboardSafeView>
@@ -58,8 +61,10 @@ export function Screen({
             />
           )}
         </View>
-        <MessageBar hidesUndo={hidesUndo} />
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <PinnedContent>
+          <MessageBar hidesUndo={hidesUndo} />
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </PinnedContent>
       </SafeAreaView>
     </KeyboardSafeView>
   );

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { IconName } from './AppIcon';
 import { IconButton, type Action } from './Button';
 import { MenuDialog } from './dialogs/MenuDialog';
 import { useInitialFocus } from './dialogs/useInitialFocus';
 import { Text } from './Text';
 import { MAX_PINNED_FONT_SCALE, SPACING } from './theme';
+
+/** The average at the full title size, in dp. */
+const TITLE_CHARACTER_WIDTH = 11;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -32,6 +35,8 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const isLongTitle = title.length * TITLE_CHARACTER_WIDTH * fontScale > width;
   return (
     <View style={styles.header}>
       {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
@@ -44,8 +49,8 @@ export function ScreenHeader({
       >
         <Text
           role="heading"
-          variant="titleLarge"
-          numberOfLines={2}
+          variant={isLongTitle ? 'titleMedium' : 'titleLarge'}
+          numberOfLines={3}
           maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={styles.title}
         >
@@ -82,6 +87,6 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   title: { fontWeight: '500' },
-  titles: { flex: 1, paddingHorizontal: SPACING.xs },
+  titles: { flex: 1, padding: SPACING.xs, marginEnd: SPACING.xs },
   leadingTitles: { paddingHorizontal: SPACING.md },
 });

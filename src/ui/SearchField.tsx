@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { AppIcon } from './AppIcon';
 import { IconButton } from './Button';
 import { IS_RTL } from './layoutDirection';
-import { layout, MIN_TARGET_SIZE, SPACING, useAppTheme } from './theme';
+import { layout, MAX_PINNED_FONT_SCALE, MIN_TARGET_SIZE, SPACING, useAppTheme } from './theme';
 
 // Bounds the number of SQL conditions that a pasted query generates.
 const MAX_QUERY_LENGTH = 200;
@@ -28,6 +28,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         autoCorrect={false}
         autoCapitalize="none"
         disableFullscreenUI

@@ -15,5 +15,5 @@ export function SectionHeading({ title, action }: { title: string; action?: Acti
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.sm },
+  heading: { paddingTop: SPACING.md },
 });

@@ -1,7 +1,12 @@
+import { useContext } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { orientText } from '../i18n/textDirection';
+import { MaxFontScaleContext } from './fontScale';
 import { LAYOUT_DIRECTION } from './layoutDirection';
 import { useAppTheme, type AppTheme } from './theme';
+
+/** Headings start large, and at the full scale a single word would not fit on a line. */
+const MAX_HEADING_FONT_SCALE = 1.6;
 
 const TONE_COLORS = {
   normal: 'onSurface',
@@ -24,8 +29,12 @@ export function Text({
   ...props
 }: TextProps) {
   const { fonts, colors } = useAppTheme();
+  const isHeadingSize = fonts[variant].fontSize >= fonts.titleLarge.fontSize;
+  const maxFontScale =
+    useContext(MaxFontScaleContext) ?? (isHeadingSize ? MAX_HEADING_FONT_SCALE : undefined);
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[styles.text, fonts[variant], { color: colors[TONE_COLORS[tone]] }, style]}
     >

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../hooks/contexts';
 import { useCreateActions } from '../../hooks/useCreateActions';
 import { useDelete } from '../../hooks/useDelete';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -32,7 +33,7 @@ function ContactCard({ client }: { client: ClientDetail }) {
 }
 
 function ClientDetailView({ client }: { client: ClientDetail }) {
-  const { t } = useTranslation();
+  const { t, isolateText } = useLocalization();
   const navigation = useStackNavigation();
   const { showError } = useFeedback();
   const { openNewJob } = useCreateActions();
@@ -45,7 +46,7 @@ function ClientDetailView({ client }: { client: ClientDetail }) {
       return;
     }
     const isDeleted = await confirmAndDelete(clientId, {
-      title: t('common.deleteNamed', { name: client.name }),
+      title: t('common.deleteNamed', { name: isolateText(client.name) }),
       message:
         client.projectCount > 0
           ? t('clients.deleteProjects', { count: client.projectCount })

@@ -20,6 +20,8 @@ import { AmountRow } from '../../ui/ValueRow';
 import { splitDay } from '../../values/day';
 import type { DayRange } from '../../values/period';
 
+const MIN_BUCKET_COUNT = 6;
+
 const SERIES_FILLS: Record<ChartSeries, BarFill> = {
   income: 'solid',
   costs: 'striped',
@@ -36,11 +38,17 @@ function overlapsRange({ range }: ChartBucket, { from, to }: DayRange): boolean 
   return (from === null || range.to >= from) && (to === null || range.from <= to);
 }
 
-export function ChartCard({
-  chart: { unit, buckets },
-  selectedRange,
-  onSelectRange,
-}: ChartCardProps) {
+/** Otherwise a new ledger's chart would open with a row of empty months. */
+function trimLeadingEmptyBuckets(buckets: ChartBucket[]): ChartBucket[] {
+  const firstDataIndex = buckets.findIndex((bucket) =>
+    CHART_SERIES.some((series) => bucket[series] !== 0),
+  );
+  return buckets.slice(-Math.max(buckets.length - firstDataIndex, MIN_BUCKET_COUNT));
+}
+
+export function ChartCard({ chart, selectedRange, onSelectRange }: ChartCardProps) {
+  const { unit } = chart;
+  const buckets = trimLeadingEmptyBuckets(chart.buckets);
   const localization = useLocalization();
   const { t, formatMoney, formatShortMonth, formatYear } = localization;
   const [showsList, setShowsList] = useState(false);

@@ -5,6 +5,7 @@ import { useRead } from '../../hooks/useRead';
 import { getJobDetail, type JobDetail } from '../../ledger/jobs/queries';
 import { useStackNavigation, type JobTab, type ScreenProps } from '../../navigation/routes';
 import type { Action } from '../../ui/Button';
+import { PinnedContent } from '../../ui/fontScale';
 import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
 import { TabStrip } from '../../ui/TabStrip';
@@ -53,16 +54,18 @@ function JobDetailView({ job, tab, onTabChange }: JobDetailViewProps) {
       menuActions={menuActions}
       mainAction={mainAction}
     >
-      <JobHeader job={job} />
-      <TabStrip
-        tabs={[
-          { value: 'entries', label: t('entries.title') },
-          { value: 'notes', label: t('common.notes') },
-          { value: 'photos', label: t('photos.title') },
-        ]}
-        value={tab}
-        onChange={onTabChange}
-      />
+      <PinnedContent>
+        <JobHeader job={job} />
+        <TabStrip
+          tabs={[
+            { value: 'entries', label: t('entries.title') },
+            { value: 'notes', label: t('common.notes') },
+            { value: 'photos', label: t('photos.title') },
+          ]}
+          value={tab}
+          onChange={onTabChange}
+        />
+      </PinnedContent>
       {tab === 'entries' && <JobEntriesTab job={job} onCreate={mainAction.onPress} />}
       {tab === 'notes' && <JobNotesTab jobId={job.id} onCreate={mainAction.onPress} />}
       {tab === 'photos' && <JobPhotosTab jobId={job.id} onCreate={mainAction.onPress} />}

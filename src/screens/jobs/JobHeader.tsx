@@ -5,7 +5,7 @@ import { isJobOverdue, type JobDetail } from '../../ledger/jobs/queries';
 import { useStackNavigation } from '../../navigation/routes';
 import { OverdueBadge } from '../../ui/Badge';
 import { Text } from '../../ui/Text';
-import { layout, MAX_PINNED_FONT_SCALE } from '../../ui/theme';
+import { layout } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { StatusSwitcher } from './StatusSwitcher';
 
@@ -25,12 +25,7 @@ export function JobHeader({ job }: { job: JobDetail }) {
           style={layout.shrink}
           onPress={() => navigation.navigate('ClientDetail', { clientId: job.clientId })}
         >
-          <Text
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-            variant="titleMedium"
-            tone="primary"
-            numberOfLines={2}
-          >
+          <Text variant="titleMedium" tone="primary" numberOfLines={2}>
             {job.client.name}
           </Text>
         </Touchable>
@@ -38,12 +33,7 @@ export function JobHeader({ job }: { job: JobDetail }) {
       </View>
       {schedule !== '' && (
         <View style={layout.splitRow}>
-          <Text
-            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-            variant="bodyMedium"
-            tone="muted"
-            style={layout.shrink}
-          >
+          <Text variant="bodyMedium" tone="muted" style={layout.shrink}>
             {schedule}
           </Text>
           {isJobOverdue(job, today) && <OverdueBadge />}

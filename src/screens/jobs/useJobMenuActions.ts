@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../hooks/contexts';
 import { useCreateActions } from '../../hooks/useCreateActions';
 import { useDelete } from '../../hooks/useDelete';
 import { deleteJob } from '../../ledger/jobs/deleteJob';
@@ -7,7 +7,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import type { Action } from '../../ui/Button';
 
 export function useJobMenuActions(job: JobDetail): Action[] {
-  const { t } = useTranslation();
+  const { t, isolateText } = useLocalization();
   const navigation = useStackNavigation();
   const { openNewJob } = useCreateActions();
   const confirmAndDelete = useDelete(deleteJob);
@@ -15,7 +15,7 @@ export function useJobMenuActions(job: JobDetail): Action[] {
 
   async function requestDeletion() {
     const isDeleted = await confirmAndDelete(jobId, {
-      title: t('common.deleteNamed', { name: job.title }),
+      title: t('common.deleteNamed', { name: isolateText(job.title) }),
       message: t('jobs.deleteMessage', {
         entries: t('entries.count', { count: job.entryCount }),
         notes: t('jobs.noteCount', { count: job.noteCount }),

@@ -1,15 +1,11 @@
 import { useEntitlement, useLocalization, useToday } from '../../hooks/contexts';
-import { AppIcon } from '../../ui/AppIcon';
-import { LAYOUT_DIRECTION } from '../../ui/layoutDirection';
 import { ListRow } from '../../ui/ListRow';
-import { useAppTheme } from '../../ui/theme';
 import { toLocalDay } from '../../values/day';
 import { useStoreLink } from './useStoreLink';
 
 export function CurrentPlanRow({ onPress }: { onPress?: () => void }) {
   const { t, formatDay } = useLocalization();
   const { isPro, productId, expiresAt } = useEntitlement();
-  const { colors } = useAppTheme();
   const today = useToday();
   const expiryDay = expiresAt === null ? null : toLocalDay(new Date(expiresAt));
   // A past date only means that the store has not been reached since the last renewal.
@@ -19,15 +15,7 @@ export function CurrentPlanRow({ onPress }: { onPress?: () => void }) {
       icon={isPro ? 'check-decagram' : 'account-outline'}
       title={t(`plan.names.${productId ?? 'free'}`)}
       subtitle={showsExpiry && t('plan.paidUntil', { date: formatDay(expiryDay) })}
-      trailing={
-        onPress && (
-          <AppIcon
-            name="chevron-right"
-            color={colors.onSurfaceVariant}
-            direction={LAYOUT_DIRECTION}
-          />
-        )
-      }
+      trailingIcon={onPress && 'chevron-right'}
       onPress={onPress}
     />
   );

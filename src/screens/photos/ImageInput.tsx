@@ -45,6 +45,7 @@ function ImagePreview({ label, image }: Pick<ImageInputProps, 'label' | 'image'>
   );
 }
 
+/** An image has to be removed before another is picked, so that none is replaced by accident. */
 export function ImageInput({ label, image, checksLimit, onChange }: ImageInputProps) {
   const { t } = useTranslation();
   const runGated = useGate();
@@ -57,19 +58,9 @@ export function ImageInput({ label, image, checksLimit, onChange }: ImageInputPr
 
   return (
     <FieldFrame label={label}>
-      <View role="group" aria-label={label} style={layout.stack}>
-        {image.kind !== 'none' && (
-          <View style={layout.wrapRow}>
-            <ImagePreview label={label} image={image} />
-            <Button
-              isDestructive
-              label={t('photos.removeImage')}
-              onPress={() => onChange({ kind: 'none' })}
-            />
-          </View>
-        )}
-        <View style={layout.wrapRow}>
-          {SOURCES.map(({ source, icon }) => (
+      <View role="group" aria-label={label} style={layout.wrapRow}>
+        {image.kind === 'none' ? (
+          SOURCES.map(({ source, icon }) => (
             <Button
               key={source}
               mode="tonal"
@@ -78,8 +69,17 @@ export function ImageInput({ label, image, checksLimit, onChange }: ImageInputPr
               style={layout.grow}
               onPress={() => openPicker(source)}
             />
-          ))}
-        </View>
+          ))
+        ) : (
+          <>
+            <ImagePreview label={label} image={image} />
+            <Button
+              isDestructive
+              label={t('photos.removeImage')}
+              onPress={() => onChange({ kind: 'none' })}
+            />
+          </>
+        )}
       </View>
     </FieldFrame>
   );

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../hooks/contexts';
 import { useDebouncedSearch } from '../../hooks/useDebouncedSearch';
 import { usePagedRead } from '../../hooks/useRead';
+import { joinDetails } from '../../i18n/textDirection';
 import { listJobChoices } from '../../ledger/jobs/choices';
 import { StatusBadge } from '../../ui/Badge';
 import { ListRow } from '../../ui/ListRow';
@@ -13,6 +15,7 @@ interface JobCreation {
 
 function JobChoices({ searchText, onSelect, onCreate }: ChoicesProps & JobCreation) {
   const result = usePagedRead(listJobChoices, { search: useDebouncedSearch(searchText) });
+  const { formatDay } = useLocalization();
   return (
     <ChoiceList
       result={result}
@@ -21,7 +24,7 @@ function JobChoices({ searchText, onSelect, onCreate }: ChoicesProps & JobCreati
       renderRow={(job) => (
         <ListRow
           title={job.title}
-          subtitle={job.clientName}
+          subtitle={joinDetails([job.clientName, job.startDate && formatDay(job.startDate)])}
           trailing={<StatusBadge status={job.status} />}
           onPress={() => onSelect(job.id)}
         />

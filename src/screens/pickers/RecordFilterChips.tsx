@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../hooks/useRead';
+import type { ReadContext } from '../../ledger/context';
 import { findJobListItem } from '../../ledger/jobs/choices';
 import { findRecordName } from '../../ledger/recordNames';
 import { Chip, RemovableChip } from '../../ui/Chip';
@@ -14,22 +15,33 @@ interface FilterChipProps {
   onChange: (recordId: string | undefined) => void;
 }
 
+type RecordKind = 'client' | 'project' | 'job';
+
 interface RecordFilterChipProps extends FilterChipProps {
+  kind: RecordKind;
   label: string;
-  recordName: string | null | undefined;
   children: (pickerProps: PickerProps) => ReactNode;
 }
 
-function RecordFilterChip({
-  label,
-  recordId,
-  recordName,
-  onChange,
-  children,
-}: RecordFilterChipProps) {
+/** Returns `id` too, because a read keeps its previous result while the next one loads. */
+async function findFilterRecord(
+  context: ReadContext,
+  { kind, id }: { kind: RecordKind; id: string },
+) {
+  if (kind !== 'job') return { id, name: await findRecordName(context, { kind, id }) };
+  return { id, name: (await findJobListItem(context, id))?.title ?? null };
+}
+
+function RecordFilterChip({ kind, label, recordId, onChange, children }: RecordFilterChipProps) {
   const [isOpen, setIsOpen] = useState(false);
+  const { data: record } = useRead(findFilterRecord, { kind, id: recordId ?? '' });
+  const isRecordDeleted = record?.name === null && record.id === recordId;
+  useEffect(() => {
+    if (isRecordDeleted) onChange(undefined);
+  }, [isRecordDeleted, onChange]);
+
   if (recordId)
-    return <RemovableChip label={recordName ?? label} onRemove={() => onChange(undefined)} />;
+    return <RemovableChip label={record?.name ?? label} onRemove={() => onChange(undefined)} />;
   return (
     <>
       <Chip trailingIcon="menu-down" label={label} onPress={() => setIsOpen(true)} />
@@ -40,9 +52,8 @@ function RecordFilterChip({
 
 export function ClientFilterChip(props: FilterChipProps) {
   const { t } = useTranslation();
-  const { data: name } = useRead(findRecordName, { kind: 'client', id: props.recordId });
   return (
-    <RecordFilterChip {...props} label={t('clients.client')} recordName={name}>
+    <RecordFilterChip {...props} kind="client" label={t('clients.client')}>
       {(pickerProps) => <ClientPicker {...pickerProps} />}
     </RecordFilterChip>
   );
@@ -50,9 +61,8 @@ export function ClientFilterChip(props: FilterChipProps) {
 
 export function ProjectFilterChip({ clientId, ...props }: FilterChipProps & { clientId?: string }) {
   const { t } = useTranslation();
-  const { data: name } = useRead(findRecordName, { kind: 'project', id: props.recordId });
   return (
-    <RecordFilterChip {...props} label={t('projects.project')} recordName={name}>
+    <RecordFilterChip {...props} kind="project" label={t('projects.project')}>
       {(pickerProps) => <ProjectPicker {...pickerProps} filter={{ clientId }} />}
     </RecordFilterChip>
   );
@@ -60,9 +70,8 @@ export function ProjectFilterChip({ clientId, ...props }: FilterChipProps & { cl
 
 export function JobFilterChip(props: FilterChipProps) {
   const { t } = useTranslation();
-  const { data: job } = useRead(findJobListItem, props.recordId ?? '');
   return (
-    <RecordFilterChip {...props} label={t('jobs.job')} recordName={job?.title}>
+    <RecordFilterChip {...props} kind="job" label={t('jobs.job')}>
       {(pickerProps) => <JobPicker {...pickerProps} />}
     </RecordFilterChip>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../hooks/contexts';
 import type { PagedReadResult } from '../../hooks/useRead';
 import { PickerSheet } from '../../ui/dialogs/PickerSheet';
 import { EmptyState } from '../../ui/EmptyState';
@@ -52,27 +53,31 @@ interface ChoiceListProps<Row> {
   onCreate?: (name: string) => void;
 }
 
-export function ChoiceList<Row extends { id: string }>({
+/** The matches come before the row that adds a record, so that a duplicate is not made in haste. */
+export function ChoiceList<Row extends { id: string; name?: string }>({
   searchText,
   onCreate,
   ...listProps
 }: ChoiceListProps<Row>) {
-  const { t } = useTranslation();
+  const { t, isolateText } = useLocalization();
   const name = searchText.trim();
-  return (
-    <>
-      {onCreate && name !== '' && (
-        <ListRow icon="plus" title={t('picker.add', { name })} onPress={() => onCreate(name)} />
-      )}
-      <PagedList
-        {...listProps}
-        emptyState={
-          <EmptyState
-            icon="magnify"
-            message={onCreate && name === '' ? t('picker.typeToAdd') : t('picker.noMatch')}
-          />
-        }
+  const isNameListed = listProps.result.data?.some(
+    (row) => row.name?.toLowerCase() === name.toLowerCase(),
+  );
+  const addRow =
+    onCreate && name !== '' && !isNameListed ? (
+      <ListRow
+        icon="plus"
+        title={t('picker.add', { name: isolateText(name) })}
+        onPress={() => onCreate(name)}
       />
-    </>
+    ) : null;
+  const emptyMessage = onCreate ? t('picker.typeToAdd') : t('picker.noMatch');
+  return (
+    <PagedList
+      {...listProps}
+      ListFooterComponent={addRow}
+      emptyState={addRow ? null : <EmptyState icon="magnify" message={emptyMessage} />}
+    />
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../hooks/contexts';
 import { useCreateActions } from '../../hooks/useCreateActions';
 import { useDelete } from '../../hooks/useDelete';
 import { useRead } from '../../hooks/useRead';
@@ -13,7 +14,7 @@ import { JobsByStatusList } from '../shared/JobsByStatusList';
 import { TotalsCard } from '../shared/TotalsCard';
 
 function ProjectDetailView({ project }: { project: ProjectDetail }) {
-  const { t } = useTranslation();
+  const { t, isolateText } = useLocalization();
   const navigation = useStackNavigation();
   const { openNewJob } = useCreateActions();
   const confirmAndDelete = useDelete(deleteProject);
@@ -22,7 +23,7 @@ function ProjectDetailView({ project }: { project: ProjectDetail }) {
 
   async function requestDeletion() {
     const isDeleted = await confirmAndDelete(projectId, {
-      title: t('common.deleteNamed', { name: project.name }),
+      title: t('common.deleteNamed', { name: isolateText(project.name) }),
       message: project.jobCount > 0 ? t('projects.deleteKeepsJobs') : undefined,
     });
     if (isDeleted) navigation.goBack();

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../i18n/textDirection';
-import { AppIcon, type IconName } from '../../ui/AppIcon';
+import { type IconName } from '../../ui/AppIcon';
 import { OptionDialog, type Option } from '../../ui/dialogs/OptionDialog';
 import { ListRow } from '../../ui/ListRow';
-import { useAppTheme } from '../../ui/theme';
 
 export interface SettingProps<Value> {
   value: Value;
@@ -21,7 +20,6 @@ interface SettingRowProps {
 /** Shows a setting's value, and opens a dialog to change it. */
 export function SettingRow({ icon, title, valueText, renderDialog }: SettingRowProps) {
   const { t } = useTranslation();
-  const { colors } = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -30,7 +28,7 @@ export function SettingRow({ icon, title, valueText, renderDialog }: SettingRowP
         icon={icon}
         title={title}
         subtitle={valueText}
-        trailing={<AppIcon name="menu-down" color={colors.onSurfaceVariant} />}
+        trailingIcon="menu-down"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && renderDialog(() => setIsOpen(false))}

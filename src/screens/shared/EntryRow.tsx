@@ -10,6 +10,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import type { EntryType } from '../../values/enums';
 import { MILLI_PER_UNIT } from '../../values/quantity';
+import { getRefundLabel } from './refundText';
 
 export const ENTRY_ICONS: Record<EntryType, IconName> = {
   income: 'file-document-outline',
@@ -41,7 +42,7 @@ export const EntryRow = memo(function EntryRow({ entry, showsJob }: EntryRowProp
       subtitle={joinDetails([
         formatDay(entry.date),
         title !== typeName && typeName,
-        entry.isRefund && t('entries.refund'),
+        entry.isRefund && getRefundLabel(t, type),
         !isSingleItem && describePricing(localization, entry),
         entry.reference,
         entry.hasReceipt && t('entries.receipt'),

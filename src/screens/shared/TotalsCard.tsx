@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AmountText } from '../../ui/AmountText';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { layout } from '../../ui/theme';
+import { AmountRow } from '../../ui/ValueRow';
 import type { EntryType } from '../../values/enums';
 import { calculateBalance, type Totals } from '../../values/totals';
 import { BalanceHeadline } from './BalanceHeadline';
@@ -17,21 +14,10 @@ export function TotalsCard({ totals, children }: { totals: Totals; children?: Re
   return (
     <Card label={t('totals.title')}>
       <BalanceHeadline balance={calculateBalance(totals)} />
-      <View style={layout.wrapRow}>
-        {DISPLAY_ORDER.map((type) => (
-          <View key={type} accessible style={styles.cell}>
-            <Text variant="bodyMedium" tone="muted">
-              {t(`totals.${type}`)}
-            </Text>
-            <AmountText amount={totals[type]} />
-          </View>
-        ))}
-      </View>
+      {DISPLAY_ORDER.map((type) => (
+        <AmountRow key={type} label={t(`totals.${type}`)} amount={totals[type]} />
+      ))}
       {children}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { minWidth: '48%', maxWidth: '100%' },
-});

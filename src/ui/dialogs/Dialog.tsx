@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from '../Button';
+import { PinnedContent } from '../fontScale';
 import { FormScrollView, type FormScrollViewProps } from '../FormScrollView';
 import { Text } from '../Text';
 import { layout, SPACING } from '../theme';
@@ -26,7 +27,7 @@ interface DialogProps extends Pick<FormScrollViewProps, 'initialViewRef'> {
 function DialogHeading({ title, message }: Pick<DialogProps, 'title' | 'message'>) {
   return (
     <View {...useInitialFocus()} style={[layout.gutter, styles.heading]}>
-      <Text role="heading" variant="titleLarge">
+      <Text role="heading" variant="titleLarge" style={styles.title}>
         {title}
       </Text>
       {message ? <Text tone="muted">{message}</Text> : null}
@@ -53,24 +54,27 @@ export function Dialog({
         <DialogHeading key={title} title={title} message={message} />
         {children}
       </FormScrollView>
-      <View style={[layout.gutter, styles.actions]}>
-        {actions.map((action, index) => (
-          <Button key={action.label} mode={index === 0 ? 'filled' : 'tonal'} {...action} />
-        ))}
-        <View style={layout.wrapRow}>
-          <Button
-            label={dismissLabel ?? t('common.cancel')}
-            style={layout.grow}
-            onPress={onDismiss}
-          />
-          {shortcut && <Button mode="tonal" style={layout.grow} {...shortcut} />}
+      <PinnedContent>
+        <View style={[layout.gutter, styles.actions]}>
+          {actions.map((action, index) => (
+            <Button key={action.label} mode={index === 0 ? 'filled' : 'tonal'} {...action} />
+          ))}
+          <View style={layout.wrapRow}>
+            <Button
+              label={dismissLabel ?? t('common.cancel')}
+              style={layout.grow}
+              onPress={onDismiss}
+            />
+            {shortcut && <Button mode="tonal" style={layout.grow} {...shortcut} />}
+          </View>
         </View>
-      </View>
+      </PinnedContent>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.sm, paddingTop: SPACING.xl, paddingBottom: SPACING.md },
+  title: { fontWeight: '500' },
   actions: { gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

@@ -11,8 +11,9 @@ import {
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '../DoubleTapGuard';
 import { KeyboardSafeView } from '../KeyboardSafeView';
-import { RADIUS, useAppTheme } from '../theme';
+import { RADIUS, SPACING, useAppTheme } from '../theme';
 import { useOverlayRegistration } from './OverlayHost';
 
 interface OverlayProps {
@@ -42,6 +43,7 @@ export function Overlay({ label, onDismiss, ignoresBackdropPress, style, childre
   const { colors } = useAppTheme();
   const isTopmost = useOverlayRegistration();
   useAndroidBackButton(onDismiss, isTopmost);
+  useDoubleTapGuard();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -83,7 +85,8 @@ const styles = StyleSheet.create({
   sheet: {
     width: '100%',
     maxWidth: 560,
-    maxHeight: '96%',
+    flexShrink: 1,
+    marginTop: SPACING.sm,
     borderTopLeftRadius: RADIUS.dialog,
     borderTopRightRadius: RADIUS.dialog,
   },

@@ -9,6 +9,7 @@ import {
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createRequiredContext } from '../../hooks/createRequiredContext';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { layout } from '../theme';
 
 type OverlayStack = [overlayIds: string[], setOverlayIds: Dispatch<SetStateAction<string[]>>];
@@ -32,11 +33,13 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlayIds] = overlayStack;
   return (
     <OverlayStackContext value={overlayStack}>
-      <Portal.Host>
-        <View aria-hidden={overlayIds.length > 0} collapsable={false} style={layout.fill}>
-          {children}
-        </View>
-      </Portal.Host>
+      <DoubleTapGuard>
+        <Portal.Host>
+          <View aria-hidden={overlayIds.length > 0} collapsable={false} style={layout.fill}>
+            {children}
+          </View>
+        </Portal.Host>
+      </DoubleTapGuard>
     </OverlayStackContext>
   );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/contexts';
 import type { DayRange } from '../../values/period';
 import { DateInput } from '../fields/DateField';
-import { layout } from '../theme';
+import { layout, SPACING } from '../theme';
 import { Dialog } from './Dialog';
 
 interface RangeDialogProps {
@@ -32,7 +32,7 @@ export function RangeDialog({ initialRange, onSelect, onDismiss }: RangeDialogPr
       actions={[{ label: t('common.apply'), onPress: applyRange }]}
       onDismiss={onDismiss}
     >
-      <View style={[layout.gutter, layout.stack]}>
+      <View style={[layout.gutter, layout.stack, styles.fields]}>
         <DateInput label={t('period.from')} day={from} onSelect={setFrom} />
         <DateInput
           label={t('period.to')}
@@ -44,3 +44,7 @@ export function RangeDialog({ initialRange, onSelect, onDismiss }: RangeDialogPr
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { paddingBottom: SPACING.md },
+});

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -10,19 +10,9 @@ import { MIN_TARGET_SIZE, RADIUS, SPACING, useAppTheme } from '../theme';
 import { Touchable } from '../Touchable';
 import { MessageContext } from './FeedbackProvider';
 
-/** Shows the undo offer, or else the current transient message, on the focused screen. */
-export function MessageBar({ hidesUndo }: { hidesUndo?: boolean }) {
-  const { t } = useTranslation();
+function StatusRow({ text, children }: { text: string; children?: ReactNode }) {
   const { colors } = useAppTheme();
-  const isFocused = useIsFocused();
-  const message = useContext(MessageContext);
-  const { undoKind, undoLastWrite, dismissUndo } = useUndoOffer();
-
-  const showsUndo = undoKind !== null && !hidesUndo;
-  const text = showsUndo ? t(`undo.${undoKind}`) : message;
-  useAnnouncement(isFocused ? text : null);
-  if (!isFocused || text === null) return null;
-
+  useAnnouncement(text);
   return (
     <View
       role="status"
@@ -32,22 +22,41 @@ export function MessageBar({ hidesUndo }: { hidesUndo?: boolean }) {
       <Text variant="bodyMedium" style={[styles.text, { color: colors.inverseOnSurface }]}>
         {text}
       </Text>
-      {showsUndo && (
-        <>
-          <Touchable onPress={undoLastWrite}>
-            <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
-              {t('undo.action')}
-            </Text>
-          </Touchable>
-          <IconButton
-            icon="close"
-            label={t('common.dismiss')}
-            color={colors.inverseOnSurface}
-            onPress={dismissUndo}
-          />
-        </>
-      )}
+      {children}
     </View>
+  );
+}
+
+/** Shows the current transient message and the undo offer, on the focused screen. */
+export function MessageBar({ hidesUndo }: { hidesUndo?: boolean }) {
+  const { t } = useTranslation();
+  const { colors } = useAppTheme();
+  const isFocused = useIsFocused();
+  const message = useContext(MessageContext);
+  const { undoKind, undoLastWrite, dismissUndo } = useUndoOffer();
+  if (!isFocused) return null;
+
+  return (
+    <>
+      {message !== null && <StatusRow text={message} />}
+      {undoKind !== null && !hidesUndo && (
+        <StatusRow text={t(`undo.${undoKind}`)}>
+          <View style={styles.actions}>
+            <Touchable onPress={undoLastWrite}>
+              <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
+                {t('undo.action')}
+              </Text>
+            </Touchable>
+            <IconButton
+              icon="close"
+              label={t('common.dismiss')}
+              color={colors.inverseOnSurface}
+              onPress={dismissUndo}
+            />
+          </View>
+        </StatusRow>
+      )}
+    </>
   );
 }
 
@@ -55,10 +64,14 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: MIN_TARGET_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.sm,
+    marginVertical: SPACING.xs,
     borderRadius: RADIUS.field,
   },
-  text: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  text: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  actions: { flexDirection: 'row', alignItems: 'center' },
 });

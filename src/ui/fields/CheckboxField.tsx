@@ -24,12 +24,19 @@ export function CheckboxRow({ label, hint, isChecked, onChange }: CheckboxRowPro
   );
 }
 
+/** A CheckboxRow aligned with the fields of a form. */
+export function CheckboxInput(props: CheckboxRowProps) {
+  return (
+    <View style={styles.fullBleed}>
+      <CheckboxRow {...props} />
+    </View>
+  );
+}
+
 export function CheckboxField<Form extends FieldValues>(props: FieldProps<Form, boolean>) {
   const { value, setValue } = useField<Form, boolean>(props);
   return (
-    <View style={styles.fullBleed}>
-      <CheckboxRow label={props.label} hint={props.hint} isChecked={value} onChange={setValue} />
-    </View>
+    <CheckboxInput label={props.label} hint={props.hint} isChecked={value} onChange={setValue} />
   );
 }
 

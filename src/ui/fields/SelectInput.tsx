@@ -56,6 +56,8 @@ export function SelectInput({
 
 const styles = StyleSheet.create({
   outline: {
+    // The height of Paper's TextInput.
+    minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

@@ -2,19 +2,20 @@ import { useWatch } from 'react-hook-form';
 import { useLocalization } from '../../../hooks/contexts';
 import type { Editor } from '../../../hooks/useEditor';
 import type { EntryDraft } from '../../../ledger/entries/draft';
-import { hasQuantity, parsePricing, type EntryForm } from '../../../ledger/entries/form';
-import { CheckboxField } from '../../../ui/fields/CheckboxField';
+import { type EntryForm } from '../../../ledger/entries/form';
+import { CheckboxField, CheckboxInput } from '../../../ui/fields/CheckboxField';
 import { ChoiceInput } from '../../../ui/fields/ChoiceField';
 import { DateField } from '../../../ui/fields/DateField';
 import { MoreFields } from '../../../ui/fields/MoreFields';
 import { TextField } from '../../../ui/fields/TextField';
 import type { EntryType } from '../../../values/enums';
-import { formatAmountInput } from '../../../values/money';
 import { ImageInput } from '../../photos/ImageInput';
+import { getRefundLabel } from '../../shared/refundText';
 import { CategoryField } from './CategoryField';
 import { DescriptionField } from './DescriptionField';
 import { JobField } from './JobField';
 import { PricingFields } from './PricingFields';
+import { usePricingMode } from './usePricingMode';
 
 export interface EntryFieldProps {
   form: Editor<EntryForm>['form'];
@@ -23,31 +24,23 @@ export interface EntryFieldProps {
 const TYPE_ORDER: EntryType[] = ['expense', 'material', 'income', 'payment'];
 
 export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDraft }) {
-  const { t, amountFormat } = useLocalization();
+  const { t } = useLocalization();
   const { control } = form;
   const { storedEntry, receiptFileName } = draft;
   const [type, isRefund, isHourly, receipt] = useWatch({
     control,
     name: ['type', 'isRefund', 'isHourly', 'receipt'],
   });
+  const setPricingMode = usePricingMode(form, storedEntry);
   const typeOptions = TYPE_ORDER.map((value) => ({ value, label: t(`entryType.${value}`) }));
   const hourlyField = (
-    <CheckboxField control={control} name="isHourly" label={t('entries.hourly')} />
+    <CheckboxInput
+      label={t('entries.hourly')}
+      isChecked={isHourly}
+      onChange={(isChecked) => setPricingMode({ type, isHourly: isChecked })}
+    />
   );
   const isHourlyExpense = isHourly && type === 'expense';
-
-  /** If `nextType` has no quantity, the line total becomes its amount. */
-  function changeType(nextType: EntryType) {
-    const pricing = parsePricing(form.getValues(), amountFormat, storedEntry);
-    const dropsQuantity =
-      hasQuantity({ type, isHourly }) && !hasQuantity({ type: nextType, isHourly });
-    if (dropsQuantity && pricing.ok) {
-      form.setValue('amount', formatAmountInput(pricing.value.amountMinor, amountFormat));
-      form.setValue('quantity', '1');
-    }
-    if (dropsQuantity) form.clearErrors('quantity');
-    form.setValue('type', nextType, { shouldDirty: true });
-  }
 
   return (
     <>
@@ -56,7 +49,7 @@ export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDra
         hint={t(`entries.typeHint.${type}`)}
         options={typeOptions}
         value={type}
-        onSelect={changeType}
+        onSelect={(nextType) => setPricingMode({ type: nextType, isHourly })}
       />
       <PricingFields form={form} storedEntry={storedEntry} />
       {type === 'income' && hourlyField}
@@ -83,7 +76,7 @@ export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDra
         <CheckboxField
           control={control}
           name="isRefund"
-          label={t('entries.refund')}
+          label={getRefundLabel(t, type)}
           hint={t(`entries.refundHint.${type}`)}
         />
         <TextField

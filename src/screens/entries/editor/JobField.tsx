@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLocalization } from '../../../hooks/contexts';
 import { useCreateActions } from '../../../hooks/useCreateActions';
 import { useRead } from '../../../hooks/useRead';
 import { joinDetails } from '../../../i18n/textDirection';
@@ -12,18 +12,25 @@ import { useField } from '../../../ui/fields/useField';
 import { JobPicker } from '../../pickers/JobPicker';
 import type { EntryFieldProps } from './EntryFields';
 
-function describeJob(job: JobListItem): string {
-  return joinDetails([job.title, job.clientName]);
-}
-
 export function JobField({ form: { control } }: EntryFieldProps) {
-  const { t } = useTranslation();
+  const { t, formatDay } = useLocalization();
   const { openNewJob } = useCreateActions();
   const { value: jobId, setValue, error } = useField<EntryForm, string>({ control, name: 'jobId' });
   const { data: selectedJob } = useRead(findJobListItem, jobId);
   const { data: recentJobs = [] } = useRead(listRecentJobs, undefined);
   const [isOpen, setIsOpen] = useState(false);
   const otherRecentJobs = recentJobs.filter((job) => job.id !== jobId);
+
+  /** Adds the status and start date if a recent job has the same title and client. */
+  function describeJob({ id, title, clientName, status, startDate }: JobListItem): string {
+    const isAmbiguous = recentJobs.some(
+      (job) => job.id !== id && job.title === title && job.clientName === clientName,
+    );
+    const details = isAmbiguous
+      ? [t(`jobStatus.${status}`), startDate && formatDay(startDate)]
+      : [];
+    return joinDetails([title, clientName, ...details]);
+  }
 
   function createJob(title: string) {
     setIsOpen(false);

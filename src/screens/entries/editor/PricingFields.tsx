@@ -1,13 +1,18 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocalization } from '../../../hooks/contexts';
 import { hasQuantity, parsePricing } from '../../../ledger/entries/form';
 import type { Entry } from '../../../ledger/entries/queries';
+import { CHARACTER_WIDTH_RATIO } from '../../../ui/AmountText';
 import { AmountField } from '../../../ui/fields/AmountField';
 import { TextField } from '../../../ui/fields/TextField';
-import { SPACING } from '../../../ui/theme';
+import { layout, SPACING } from '../../../ui/theme';
 import { AmountRow } from '../../../ui/ValueRow';
 import type { EntryFieldProps } from './EntryFields';
+
+const INPUT_FONT_SIZE = 24;
+const MIN_AMOUNT_WIDTH = 170;
+const MIN_QUANTITY_WIDTH = 100;
 
 export function PricingFields({
   form: { control },
@@ -23,10 +28,15 @@ export function PricingFields({
   const unitPriceLabel = type === 'material' ? t('entries.unitCost') : t('entries.hourlyRate');
   const quantityLabel = type === 'material' ? t('entries.quantity') : t('entries.hours');
 
+  // The quantity wraps to its own line if a long amount or a large font needs the room.
+  const { fontScale } = useWindowDimensions();
+  const typedWidth = amount.length * INPUT_FONT_SIZE * CHARACTER_WIDTH_RATIO + 2 * SPACING.lg;
+  const amountWidth = Math.max(typedWidth, MIN_AMOUNT_WIDTH) * fontScale;
+
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.amountColumn}>
+        <View style={[styles.amountColumn, { flexBasis: amountWidth }]}>
           <AmountField
             control={control}
             name="amount"
@@ -36,7 +46,7 @@ export function PricingFields({
           />
         </View>
         {showsQuantity && (
-          <View style={styles.quantityColumn}>
+          <View style={[layout.grow, { flexBasis: MIN_QUANTITY_WIDTH * fontScale }]}>
             <TextField
               control={control}
               name="quantity"
@@ -57,7 +67,6 @@ export function PricingFields({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  amountColumn: { flexGrow: 3, flexBasis: 170 },
-  quantityColumn: { flexGrow: 1, flexBasis: 100 },
-  input: { fontSize: 24, fontWeight: '600' },
+  amountColumn: { flexGrow: 3, flexShrink: 1 },
+  input: { fontSize: INPUT_FONT_SIZE, fontWeight: '600' },
 });
