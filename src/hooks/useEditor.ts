@@ -5,7 +5,9 @@ import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } fro
 import { useTranslation } from 'react-i18next';
 import type { ZodType } from 'zod';
 import { describeError } from '../i18n/errorText';
+import { FREE_LIMITS, type LimitedRecord } from '../ledger/plan/rules';
 import { useStackNavigation } from '../navigation/routes';
+import { isRefusal } from '../values/refusal';
 import { useFeedback } from './useFeedback';
 
 export interface Editor<Form extends FieldValues> {
@@ -16,6 +18,11 @@ export interface Editor<Form extends FieldValues> {
   submitForm: (save: (values: Form) => Promise<void>) => void;
   /** Leaves the screen without the unsaved-changes prompt. `navigate` defaults to going back. */
   closeEditor: (navigate?: () => void) => void;
+}
+
+function findReachedLimit(error: unknown): LimitedRecord | undefined {
+  const kinds = Object.keys(FREE_LIMITS) as LimitedRecord[];
+  return kinds.find((kind) => isRefusal(error, `${kind}LimitReached`));
 }
 
 /** Form state for an editor screen, with double-submit and unsaved-changes guards. */
@@ -59,7 +66,10 @@ export function useEditor<Form extends FieldValues>(
     try {
       await form.handleSubmit(save)();
     } catch (error) {
-      setWriteError(describeError(t, error, 'writeFailed'));
+      // The Paywall opens above the form, which keeps its values.
+      const blockedAction = findReachedLimit(error);
+      if (blockedAction) navigation.navigate('Paywall', { blockedAction });
+      else setWriteError(describeError(t, error, 'writeFailed'));
     } finally {
       isSaving.current = false;
     }

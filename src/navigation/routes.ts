@@ -50,7 +50,7 @@ export type StackParams = {
   AdvancedSummary: { period: Period };
   JobSummary: { jobId: string };
   PeriodSummary: { period: Period };
-  Statement: { jobId: string } | { clientId: string };
+  Statement: { jobId: string } | { clientId: string; period?: Period };
   Export: { period?: Period };
   BusinessDetails: undefined;
   Paywall: { blockedAction?: GatedAction };

@@ -70,7 +70,7 @@ test('a job is billed by the hour, discounted and paid off', async ({ app }) => 
   await expect(app.getByRole('textbox', 'Amount')).toHaveValue('');
   await app.fillField('Amount', '7.50');
   await app.pressButton('More details');
-  await app.getByRole('checkbox', /^Discount/).click();
+  await app.getByRole('checkbox', /^Refund/).click();
   await app.pressButton('Save');
   await app.expectTotals({ Income: '€170.00', Balance: '€130.00', 'Hours charged': '2.5' });
 

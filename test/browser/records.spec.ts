@@ -26,7 +26,7 @@ test.describe('on a device set to US English', () => {
     ]) {
       await expect(app.getByRole('button', `${label} €0.00`)).toBeVisible();
     }
-    await expect(app.getByRole('button', 'Open work €0.00 Quoted for 0 jobs')).toBeVisible();
+    await expect(app.getByRole('button', 'Open work €0.00 0 open jobs, as quoted')).toBeVisible();
   });
 });
 
@@ -68,7 +68,7 @@ test('acceptance 3: cancelling a job removes it from open work', async ({ app })
     await addJob(ledger, { title: 'Bathroom', quotedAmount: '500.00' });
     await addJob(ledger, { title: 'Kitchen', quotedAmount: '120.00' });
   });
-  await expect(app.getByRole('button', 'Open work €620.00 Quoted for 2 jobs')).toBeVisible();
+  await expect(app.getByRole('button', 'Open work €620.00 2 open jobs, as quoted')).toBeVisible();
 
   await app.openJob('Bathroom');
   await app.pressButton('Status: Open');
@@ -76,7 +76,7 @@ test('acceptance 3: cancelling a job removes it from open work', async ({ app })
   await app.pressButton('Back');
   await app.openTab('Dashboard');
 
-  await expect(app.getByRole('button', 'Open work €120.00 Quoted for 1 job')).toBeVisible();
+  await expect(app.getByRole('button', 'Open work €120.00 1 open job, as quoted')).toBeVisible();
 });
 
 test('acceptance 4: a client with a job cannot be deleted', async ({ app, page }) => {

@@ -17,7 +17,7 @@ async function addPartlyPaidJob(ledger) {
 test('recording a payment from Who owes me settles the debt', async ({ app }) => {
   await app.openWithLedger(addPartlyPaidJob);
   await app.pressButton('Who owes me');
-  await expect(app.getByRole('group', 'Owed')).toContainText('31–60 days€300.00');
+  await expect(app.getByRole('group', 'Owed to you')).toContainText('31–60 days€300.00');
 
   await app.pressButton('Record payment: Boiler repair');
   await app.pressButton('Save');

@@ -88,7 +88,7 @@ test('working month: the Dashboard, Who owes me, statement and CSV agree', async
     ]) {
       await expect(app.getByRole('button', name)).toBeVisible();
     }
-    await expect(app.getByRole('group', 'Outstanding')).toContainText('Owed€120.00');
+    await expect(app.getByRole('group', 'Outstanding')).toContainText('Owed to you€120.00');
     await expect(app.getByRole('group', 'Outstanding')).toContainText('Paid in advance€500.00');
   });
 
@@ -110,8 +110,8 @@ test('working month: the Dashboard, Who owes me, statement and CSV agree', async
 
   await test.step('check Who owes me', async () => {
     await app.pressButton('Who owes me');
-    await expect(app.getByRole('group', 'Owed')).toContainText('31–60 days€120.00');
-    await expect(app.getByRole('group', 'Owed')).toContainText('Paid in advance€500.00');
+    await expect(app.getByRole('group', 'Owed to you')).toContainText('31–60 days€120.00');
+    await expect(app.getByRole('group', 'Owed to you')).toContainText('Paid in advance€500.00');
     await expect(app.getByRole('button', /^Gutter €120.00/)).toBeVisible();
     await expect(app.getByRole('button', /^Kitchen €500.00/)).toBeVisible();
     await expect(app.getByText('Anna Rossi')).toHaveCount(0);
@@ -130,7 +130,7 @@ test('working month: the Dashboard, Who owes me, statement and CSV agree', async
       'Opening balance: €200.00',
       '15/01/2027 · Payment · €80.00\nGutter\nBalance: €120.00',
       '15/01/2027 · Payment · €500.00\nKitchen\nBalance: -€380.00',
-      'Charges: €0.00\nPayments: €580.00\nPaid in advance: €380.00',
+      'Charges: €0.00\nPayments: €580.00\nDue on unpaid jobs: €120.00\nPaid in advance: €500.00\nBalance: -€380.00',
       'For record keeping only',
     ]);
   });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import { RECORD_KINDS, type RecordCounts } from '../../ledger/backup/recordCounts';
 import { Card } from '../../ui/Card';
+import { useHasLargeFont } from '../../ui/fontScale';
 import { Text, type TextProps } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 import { ValueRow } from '../../ui/ValueRow';
@@ -19,6 +20,10 @@ function ComparisonRows(props: { backupCounts: RecordCounts; deviceCounts: Recor
     backupCount: formatCount(props.backupCounts[kind]),
     deviceCount: formatCount(props.deviceCounts[kind]),
   }));
+  const hasLargeFont = useHasLargeFont();
+  if (hasLargeFont) {
+    return rows.map((row) => <Text key={row.kind}>{t('backupCounts.comparison', row)}</Text>);
+  }
   return (
     <>
       <View aria-hidden style={layout.row}>

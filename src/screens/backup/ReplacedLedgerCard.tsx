@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { BusyOverlay } from '../../ui/dialogs/BusyOverlay';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
-import { BusyOverlay } from './BusyOverlay';
 import { useAction } from './useAction';
 
 interface ReplacedLedgerCardProps {

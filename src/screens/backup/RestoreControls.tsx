@@ -3,9 +3,9 @@ import { useLocalization } from '../../hooks/contexts';
 import type { RecordCounts } from '../../ledger/backup/recordCounts';
 import type { StagedBackup } from '../../ledger/backup/stageBackup';
 import { Button } from '../../ui/Button';
+import { BusyOverlay } from '../../ui/dialogs/BusyOverlay';
 import { ProgressDialog } from '../../ui/dialogs/ProgressDialog';
 import { Notice } from '../../ui/Notice';
-import { BusyOverlay } from './BusyOverlay';
 import { CountsCard } from './CountsCard';
 import type { RestoreFlow } from './useRestoreFlow';
 

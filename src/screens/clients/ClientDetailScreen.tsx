@@ -73,7 +73,7 @@ function ClientDetailView({ client }: { client: ClientDetail }) {
       mainAction={{ label: t('jobs.new'), onPress: () => openNewJob({ clientId }) }}
     >
       <JobsByStatusList filter={{ clientId }} onCreateJob={() => openNewJob({ clientId })}>
-        <TotalsCard totals={client.totals}>
+        <TotalsCard totals={client.totals} balances={client.balances}>
           {client.jobCount > 0 && (
             <Button
               mode="tonal"

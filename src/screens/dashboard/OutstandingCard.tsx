@@ -6,18 +6,19 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Touchable } from '../../ui/Touchable';
 import { AmountRow } from '../../ui/ValueRow';
-import type { Period } from '../../values/period';
 import { calculateBalance } from '../../values/totals';
+import { BalanceBreakdown } from '../shared/BalanceBreakdown';
+import { createPeriodUntil } from '../shared/createPeriodUntil';
 import { LinkLabel } from './LinkLabel';
 
 export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
   const { t, formatDay } = useLocalization();
   const navigation = useStackNavigation();
-  const { outstanding, owed, paidInAdvance } = dashboard.balances;
+  const { outstanding } = dashboard.balances;
   const asOf = dashboard.range.to;
 
   function openEntries() {
-    const period: Period = asOf ? { kind: 'custom', from: null, to: asOf } : { kind: 'all_time' };
+    const period = createPeriodUntil(asOf);
     navigation.navigate('Entries', { filter: { types: ['income', 'payment'] }, period });
   }
 
@@ -37,12 +38,7 @@ export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
           amount={calculateBalance(dashboard.totals)}
         />
       )}
-      {owed > 0 && paidInAdvance > 0 && (
-        <>
-          <AmountRow label={t('totals.owed')} amount={owed} />
-          <AmountRow label={t('totals.paidInAdvance')} amount={paidInAdvance} />
-        </>
-      )}
+      <BalanceBreakdown balances={dashboard.balances} />
       <Button
         mode="tonal"
         label={t('whoOwes.title')}

@@ -47,7 +47,7 @@ function ProjectDetailView({ project }: { project: ProjectDetail }) {
       mainAction={{ label: t('jobs.new'), onPress: createJob }}
     >
       <JobsByStatusList filter={{ projectId }} onCreateJob={createJob}>
-        <TotalsCard totals={project.totals} />
+        <TotalsCard totals={project.totals} balances={project.balances} />
         <Card isList>
           <ListRow
             icon="account-outline"

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { countDaysBetween, type Day } from '../../values/day';
+import { createPeriodUntil } from '../shared/createPeriodUntil';
 
 interface JobCardProps {
   job: UnsettledJob;
@@ -20,7 +21,7 @@ interface JobCardProps {
 
 const isPrepaid = (job: UnsettledJob | undefined) => job?.owedSince === null;
 
-function ClientHeader({ job }: { job: UnsettledJob }) {
+function ClientHeader({ job, asOf }: { job: UnsettledJob; asOf: Day | null }) {
   const { t } = useLocalization();
   const navigation = useStackNavigation();
   const { clientId, clientName } = job;
@@ -43,7 +44,9 @@ function ClientHeader({ job }: { job: UnsettledJob }) {
           label: t('common.sendStatement'),
           value: clientName,
         })}
-        onPress={() => navigation.navigate('Statement', { clientId })}
+        onPress={() =>
+          navigation.navigate('Statement', { clientId, period: createPeriodUntil(asOf) })
+        }
       />
     </View>
   );
@@ -92,8 +95,9 @@ function JobCard({ job, agingDate, onRecordPayment }: JobCardProps) {
 /** A job, preceded by the headings of the section and the client that start with it. */
 export function UnsettledJobRow({
   previousJob,
+  asOf,
   ...props
-}: JobCardProps & { previousJob: UnsettledJob | undefined }) {
+}: JobCardProps & { previousJob: UnsettledJob | undefined; asOf: Day | null }) {
   const { t } = useLocalization();
   const { job } = props;
   const startsPrepaidSection = isPrepaid(job) && !isPrepaid(previousJob);
@@ -105,7 +109,7 @@ export function UnsettledJobRow({
         </Text>
       )}
       {(startsPrepaidSection || job.clientId !== previousJob?.clientId) && (
-        <ClientHeader job={job} />
+        <ClientHeader job={job} asOf={asOf} />
       )}
       <JobCard {...props} />
     </View>

@@ -15,6 +15,7 @@ import { PagedList } from '../../ui/PagedList';
 import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
 import { layout } from '../../ui/theme';
+import { toMinor } from '../../values/money';
 import { OwedSummaryCard } from './OwedSummaryCard';
 import { UnsettledJobRow } from './UnsettledJobRow';
 
@@ -26,9 +27,13 @@ export function WhoOwesScreen({ route }: ScreenProps<'WhoOwes'>) {
   const summaryResult = useRead(getOwedSummary, asOf);
   const jobsResult = usePagedRead(listUnsettledJobs, { asOf });
 
-  // The current balance, because payments after asOf have already been recorded.
+  // The current balance is lower if a payment was recorded after asOf.
   const recordPayment = (job: UnsettledJob) =>
-    openNewEntry({ jobId: job.id, type: 'payment', amountMinor: job.currentBalance });
+    openNewEntry({
+      jobId: job.id,
+      type: 'payment',
+      amountMinor: toMinor(Math.min(job.amount, job.currentBalance)),
+    });
 
   return (
     <Screen title={t('whoOwes.title')}>
@@ -46,6 +51,7 @@ export function WhoOwesScreen({ route }: ScreenProps<'WhoOwes'>) {
           <UnsettledJobRow
             job={job}
             previousJob={previousJob}
+            asOf={asOf}
             agingDate={agingDate}
             onRecordPayment={() => recordPayment(job)}
           />

@@ -1,32 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useLedger, useLocalization, useSettings } from '../../hooks/contexts';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useWrite } from '../../hooks/useWrite';
 import { describeError } from '../../i18n/errorText';
 import { createFormatter } from '../../i18n/localization';
 import { changeCurrency, previewCurrencyChange } from '../../ledger/settings/currencyChange';
-import { Overlay } from '../../ui/dialogs/Overlay';
-import { Text } from '../../ui/Text';
-import { layout, SPACING } from '../../ui/theme';
+import { BusyOverlay } from '../../ui/dialogs/BusyOverlay';
 import { CurrencyRow } from './CurrencyRow';
-
-function ignoreDismissal(): void {}
-
-/** Blocks navigation while amounts are rescaled, so that no form opens with the old digits. */
-function SavingOverlay() {
-  const { t } = useLocalization();
-  const label = t('currencyChange.saving');
-  return (
-    <Overlay label={label} onDismiss={ignoreDismissal}>
-      <View style={[layout.row, styles.saving]}>
-        <ActivityIndicator aria-hidden />
-        <Text style={layout.fill}>{label}</Text>
-      </View>
-    </Overlay>
-  );
-}
 
 /** Changes the ledger's currency after a warning that amounts are not converted. */
 export function LedgerCurrencyRow() {
@@ -64,11 +44,8 @@ export function LedgerCurrencyRow() {
   return (
     <>
       <CurrencyRow value={settings.currencyCode} onSelect={selectCurrency} />
-      {isSaving && <SavingOverlay />}
+      {/* Blocks navigation, so that no form opens with the old minor digits. */}
+      {isSaving && <BusyOverlay label={t('currencyChange.saving')} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  saving: { padding: SPACING.xl, gap: SPACING.lg },
-});

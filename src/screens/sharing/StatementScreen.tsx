@@ -21,15 +21,16 @@ import { TextPreview } from './TextPreview';
 import { useShareTask } from './useShareTask';
 import { useTextDocument } from './useTextDocument';
 
-export function StatementScreen({ route, navigation }: ScreenProps<'Statement'>) {
+export function StatementScreen({ route: { params }, navigation }: ScreenProps<'Statement'>) {
   const { t } = useTranslation();
   const { isPro } = useEntitlement();
   const { businessName, businessContact, paymentDetails } = useSettings();
   const { showError } = useFeedback();
   const runGated = useGate();
-  const [period, setPeriod] = useState<Period>({ kind: 'all_time' });
+  const initialPeriod = 'clientId' in params ? params.period : undefined;
+  const [period, setPeriod] = useState<Period>(initialPeriod ?? { kind: 'all_time' });
   const range = usePeriodRange(period);
-  const scope = 'clientId' in route.params ? { ...route.params, range } : route.params;
+  const scope = 'clientId' in params ? { clientId: params.clientId, range } : params;
   const statement = useTextDocument(getStatement, scope, createStatementText);
   const { task, shareContent } = useShareTask();
 

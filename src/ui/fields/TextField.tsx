@@ -23,11 +23,16 @@ export function TextField<Form extends FieldValues>({
   name,
   label,
   hint,
+  errorTexts,
   style,
   ...inputProps
 }: TextFieldProps<Form>) {
   const { colors } = useAppTheme();
-  const { value, setValue, inputRef, error } = useField<Form, string>({ control, name });
+  const { value, setValue, inputRef, error } = useField<Form, string>({
+    control,
+    name,
+    errorTexts,
+  });
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <TextInput

@@ -6,26 +6,30 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { describeFieldError } from '../../i18n/errorText';
-import { decodeFieldError } from '../../values/fieldError';
+import { decodeFieldError, type FieldErrorCode } from '../../values/fieldError';
 
 export interface FieldProps<Form extends FieldValues, Value> {
   control: Control<Form, unknown, Form>;
   name: FieldPathByValue<Form, Value>;
   label: string;
   hint?: string;
+  /** Replaces the standard text of these errors. */
+  errorTexts?: Partial<Record<FieldErrorCode, string>>;
 }
 
 /** Binds one form field, and translates its validation error. */
 export function useField<Form extends FieldValues, Value>({
   control,
   name,
-}: Pick<FieldProps<Form, Value>, 'control' | 'name'>) {
+  errorTexts,
+}: Pick<FieldProps<Form, Value>, 'control' | 'name' | 'errorTexts'>) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
 
   function translateMessage(message: string): string {
     const fieldError = decodeFieldError(message);
-    return fieldError ? describeFieldError(t, fieldError) : t('validation.required');
+    if (!fieldError) return t('validation.required');
+    return errorTexts?.[fieldError.code] ?? describeFieldError(t, fieldError);
   }
 
   return {

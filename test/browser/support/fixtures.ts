@@ -4,8 +4,30 @@ import { AppDriver } from './AppDriver';
 
 export { expect };
 
+const DISABLED_FEATURES = [
+  // Chromium loads these two address bar pages for every context, at about 1 s of CPU per test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own list. These would make the browser contact other hosts.
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These would interfere with navigation and with closing a context.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 /** A test that uses `app` fails on a console error or a request to another origin. */
 export const test = baseTest.extend({
+  launchOptions: [
+    ({ launchOptions }, runWorker) =>
+      runWorker({ ...launchOptions, args: [`--disable-features=${DISABLED_FEATURES}`] }),
+    { scope: 'worker' },
+  ],
   app: async ({ page, context, baseURL }, runTest) => {
     const app = new AppDriver(page);
     const problems = [];

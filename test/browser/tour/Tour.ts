@@ -23,8 +23,8 @@ async function waitForStableDom() {
 }
 
 /**
- * Drives the app in any language, by role and catalog key. `onView(viewName)` is called for each
- * screen and dialog that a route shows.
+ * Drives the app in any language, by role and catalog key. `onView(viewName, language)` is called
+ * for each screen and dialog that a route shows.
  */
 export class Tour {
   static async create(app, language, onView) {
@@ -32,18 +32,18 @@ export class Tour {
       (direction) => localStorage.setItem('layoutDirection', direction),
       LANGUAGES.find(({ tag }) => tag === language).direction,
     );
-    return new Tour(app, readCatalog(language), onView);
+    return new Tour(app, language, onView);
   }
 
-  constructor(app, catalog, onView) {
+  constructor(app, language, onView) {
     this.app = app;
-    this.catalog = catalog;
+    this.language = language;
     this.onView = onView;
   }
 
   /** Returns a pattern for the text of `key`, in which any text matches a placeholder. */
   buildPattern(key) {
-    const template = get(this.catalog, key);
+    const template = get(readCatalog(this.language), key);
     return template
       .split(/{{.*?}}/)
       .map(escapeRegExp)
@@ -83,8 +83,17 @@ export class Tour {
     return this.pressControl(`tabs.${tabName}`, 'tab');
   }
 
+  /** Uses the keyboard, because two quick taps on the back button count as a double tap. */
   goBack() {
-    return this.pressControl('common.back');
+    return this.getByKey('button', 'common.back').press('Enter');
+  }
+
+  /** The language must have the direction that the tour was created with. */
+  async switchLanguage({ tag, nativeName }) {
+    await this.openTab('Settings');
+    await this.pressRow('settings.language');
+    await this.pressRecord(nativeName, 'radio');
+    this.language = tag;
   }
 
   async chooseFile(buttonKey, name, content) {
@@ -99,7 +108,7 @@ export class Tour {
     await expect(this.app.getByText(new RegExp(this.buildPattern(key))).first()).toBeVisible();
     await expect(this.getByKey('progressbar', 'common.loading')).toBeHidden();
     await this.app.page.evaluate(waitForStableDom);
-    await this.onView(viewName);
+    await this.onView(viewName, this.language);
   }
 
   /** Like `visitView`, then dismisses the dialog. */

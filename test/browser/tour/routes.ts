@@ -14,12 +14,10 @@ export const ROUTES = Object.entries({
   recovery: tourRecovery,
 });
 
-/** A short route through the screens that have the least room for their text. */
-export async function tourDenseScreens(tour, seedLedger) {
-  await tour.app.openWithLedger(seedLedger);
+/** A short route, on an open ledger, through the screens with the least room for their text. */
+export async function tourDenseScreens(tour) {
+  await tour.openTab('Dashboard');
   await tour.visitView('dashboard', 'chart.title.month');
-  await tour.openTab('Settings');
-  await tour.visitView('settings', 'plan.records.photo');
   await tour.openTab('Jobs');
   await tour.visitView('jobs', 'jobs.moneyOwed');
   await tour.pressRecord(NAMES.job);
@@ -27,5 +25,9 @@ export async function tourDenseScreens(tour, seedLedger) {
   await tour.pressControl('entries.add');
   await tour.visitView('entry-editor', 'entries.saveAndAddAnother');
   await tour.pressRow('common.date');
-  await tour.visitView('calendar-days', 'calendar.today');
+  await tour.visitDialog('calendar-days', 'calendar.today');
+  await tour.goBack();
+  await tour.goBack();
+  await tour.openTab('Settings');
+  await tour.visitView('settings', 'plan.records.photo');
 }

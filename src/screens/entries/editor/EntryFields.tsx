@@ -10,7 +10,6 @@ import { MoreFields } from '../../../ui/fields/MoreFields';
 import { TextField } from '../../../ui/fields/TextField';
 import type { EntryType } from '../../../values/enums';
 import { ImageInput } from '../../photos/ImageInput';
-import { getRefundLabel } from '../../shared/refundText';
 import { CategoryField } from './CategoryField';
 import { DescriptionField } from './DescriptionField';
 import { JobField } from './JobField';
@@ -76,7 +75,7 @@ export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDra
         <CheckboxField
           control={control}
           name="isRefund"
-          label={getRefundLabel(t, type)}
+          label={t('entries.refund')}
           hint={t(`entries.refundHint.${type}`)}
         />
         <TextField

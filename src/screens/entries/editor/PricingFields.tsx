@@ -41,6 +41,7 @@ export function PricingFields({
             control={control}
             name="amount"
             label={showsQuantity ? unitPriceLabel : t('entries.amount')}
+            errorTexts={{ notPositive: t('entries.negativeHint') }}
             autoFocus={!storedEntry}
             style={styles.input}
           />

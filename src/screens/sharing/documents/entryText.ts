@@ -3,12 +3,13 @@ import { describePricing } from '../../../i18n/pricingText';
 import { joinDetails, type TextPart } from '../../../i18n/textDirection';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import { negateMinor, type Minor } from '../../../values/money';
+import { getRefundLabel } from '../../shared/refundText';
 import { createTextFormatter } from './plainText';
 
 /** Names an income or payment entry as the client sees it. */
 export function describeTypeForClient({ t }: Localization, { type, isRefund }: EntryLine): string {
-  if (type === 'income') return t(isRefund ? 'statement.discount' : 'statement.charge');
-  return t(isRefund ? 'entries.refund' : 'entryType.payment');
+  if (isRefund) return getRefundLabel(t, type);
+  return t(type === 'income' ? 'statement.charge' : 'entryType.payment');
 }
 
 /** Presents a negative balance as a positive amount paid in advance. */

@@ -4,10 +4,14 @@ import { type TextPart } from '../../../i18n/textDirection';
 import type { Statement } from '../../../ledger/statements/queries';
 import type { EntryLine } from '../../../ledger/summaries/entryLines';
 import type { Minor } from '../../../values/money';
-import { describeBalanceForClient, describeTypeForClient } from './entryText';
+import { describeTypeForClient } from './entryText';
 import { markup } from './markup';
 import { STATEMENT_STYLES } from './statementStyles';
-import { buildStatementNames, describeStatementPeriod } from './statementText';
+import {
+  buildStatementNames,
+  describeClosingBalance,
+  describeStatementPeriod,
+} from './statementText';
 import type { DocumentTemplate } from './template';
 
 /** Keeps line breaks, and lets each line take its own direction. */
@@ -27,7 +31,9 @@ function renderAmountCell({ formatMoney }: Localization, amount: Minor | null) {
 function renderHeader(localization: Localization, statement: Statement) {
   const { t, formatDay, formatMoney } = localization;
   const { business, client, job } = statement;
-  const balance = describeBalanceForClient(localization, statement.closingBalance);
+  const closingBalance = describeClosingBalance(localization, statement);
+  // With a breakdown, the highlighted figure is the amount due.
+  const balance = closingBalance.breakdown[0] ?? closingBalance;
   const businessBlock = markup`
     <div>
       <p class="name">${renderText(business.businessName)}</p>
@@ -79,11 +85,13 @@ function renderLine(localization: Localization, { job }: Statement, line: EntryL
 
 function renderFooter(localization: Localization, statement: Statement) {
   const { t } = localization;
+  const closingBalance = describeClosingBalance(localization, statement);
   const totalRows = [
     { label: t('statement.openingBalance'), amount: statement.openingBalance },
     { label: t('statement.charges'), amount: statement.charges },
     { label: t('statement.payments'), amount: statement.payments },
-    describeBalanceForClient(localization, statement.closingBalance),
+    ...closingBalance.breakdown,
+    closingBalance,
   ].map(
     ({ label, amount }) =>
       markup`<tr><th>${label}</th>${renderAmountCell(localization, amount)}</tr>`,

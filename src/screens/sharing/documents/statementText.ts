@@ -18,6 +18,23 @@ export function describeStatementPeriod(localization: Localization, { range }: S
   return range.from || range.to ? describeRange(localization, range) : null;
 }
 
+/** Lists debts and deposits apart where both exist, so that a deposit cannot hide a debt. */
+export function describeClosingBalance(localization: Localization, statement: Statement) {
+  const { t } = localization;
+  const { owed, paidInAdvance } = statement.balances;
+  if (owed === 0 || paidInAdvance === 0) {
+    return { ...describeBalanceForClient(localization, statement.closingBalance), breakdown: [] };
+  }
+  return {
+    label: t('totals.balance'),
+    amount: statement.closingBalance,
+    breakdown: [
+      { label: t('statement.dueOnJobs'), amount: owed },
+      { label: t('totals.paidInAdvance'), amount: paidInAdvance },
+    ],
+  };
+}
+
 export function createStatementText(
   localization: Localization,
   statement: Statement,
@@ -27,7 +44,7 @@ export function createStatementText(
   const entryFormatter = createEntryFormatter(localization);
   const { business, client, job } = statement;
   const clientNames = joinDetails([client.name, client.company].map(formatUserText));
-  const closingBalance = describeBalanceForClient(localization, statement.closingBalance);
+  const closingBalance = describeClosingBalance(localization, statement);
 
   return createTextTemplate(localization, {
     ...buildStatementNames(localization, statement),
@@ -52,6 +69,7 @@ export function createStatementText(
       [
         formatAmountField(t('statement.charges'), statement.charges),
         formatAmountField(t('statement.payments'), statement.payments),
+        ...closingBalance.breakdown.map(({ label, amount }) => formatAmountField(label, amount)),
         formatAmountField(closingBalance.label, closingBalance.amount),
       ],
       business.paymentDetails
