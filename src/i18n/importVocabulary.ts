@@ -53,6 +53,10 @@ export function buildImportVocabulary(
     },
     totalLabels: [t('totals.title'), t('importing.headerSynonyms.total')],
     balanceLabel: t('totals.balance'),
+    balanceRowLabels: [
+      t('statement.openingBalance'),
+      ...splitSynonyms(t('importing.headerSynonyms.balanceRows')),
+    ],
     dateLocale: toGregorianTag(locale.formatTag),
     isYearFirst: dateFormat === 'YMD' || detectDateOrder(locale.formatTag) === 'YMD',
     fallbackName: t('importing.fallbackName'),

@@ -65,6 +65,7 @@ test('says that a free limit would be passed, and imports after the upgrade', as
   await app.openWithLedger();
   await openEntriesImport(app);
   await chooseFile(app, 'costs.csv', `Date,Amount${'\n2027-01-05,1'.repeat(301)}`);
+  await app.selectRadio('Expense');
 
   await expect(app.getByRole('alert')).toContainText('New entries: 301. Room left: 300.');
   await app.pressButton('Upgrade to import');

@@ -252,3 +252,46 @@ test.each([
   const { records } = await readEntries(['Date,Type,Qty,Hours,Rate,Amount', `2026-01-05,${row}`]);
   expect(records).toMatchObject([expectedPricing]);
 });
+
+test.each([
+  ['Opening balance', 'Closing balance', 'en'],
+  ['BALANCE BROUGHT FORWARD', 'Balance', 'en'],
+  ['Saldo iniziale', 'Saldo finale', 'it'],
+])('skips the statement rows "%s" and "%s"', async (firstLabel, lastLabel, language) => {
+  const lines = [
+    'Date,Details,Amount',
+    `2026-01-01,${firstLabel},100`,
+    '2026-01-05,Fuel,-40',
+    `2026-01-31,${lastLabel},60`,
+  ];
+  expect(await readSignedAmounts(lines, { language })).toEqual([['expense', 4000]]);
+});
+
+test.each([
+  ['a typed opening balance', ['2026-01-01,Opening balance,5,income']],
+  [
+    'a "Balance" between other rows',
+    ['2026-01-01,A,5,', '2026-01-02,Balance,5,', '2026-01-03,B,5,'],
+  ],
+])('keeps %s', async (_name, rows) => {
+  const { records } = await readEntries(['Date,Details,Amount,Type', ...rows]);
+  expect(records).toHaveLength(rows.length);
+});
+
+test.each([
+  [true, ['Date,Customer,Job,Labour,Materials,Total', '2026-01-05,Anna,Boiler,60,40,100']],
+  [true, ['Date,Client,Type,Amount', '2026-01-05,Anna,Bill,100']],
+  [false, ['Date,Client,Type,Amount', '2026-01-05,Anna,Bill,9', '2026-01-05,Anna,Invoice,100']],
+  [false, ['Date,Supplier,Total', '2026-01-05,Quay Hardware,9']],
+  [false, ['Invoice Date,Customer,Total', '2026-01-05,Anna,100']],
+  [false, ['Date,Amount', '2026-01-05,-9']],
+])('sets hasTypeQuestion to %s for %j', async (expected, lines) => {
+  expect((await readEntries(lines)).interpretation.hasTypeQuestion).toBe(expected);
+});
+
+test('gives an ambiguous "Bill" the type that the user chooses', async () => {
+  const lines = ['Date,Client,Type,Amount', '2026-01-05,Anna,Bill,100'];
+  expect(await readSignedAmounts(lines, { choices: { defaultType: 'income' } })).toEqual([
+    ['income', 10_000],
+  ]);
+});

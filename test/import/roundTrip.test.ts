@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { unzipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { exportRecords } from '../../src/ledger/export/exportRecords';
 import { UNBOUNDED_RANGE } from '../../src/values/period';
@@ -70,5 +71,41 @@ describe.each(['comma', 'semicolon'])('the %s export', (dialect) => {
     const target = await createTestLedger();
     await importFile(target.ledger, 'clients', await exportFile(source, 'clients', dialect));
     expect((await dumpRecords(target.ledger)).clients).toMatchObject([client]);
+  });
+});
+
+describe('the detailed entries file of the zip export', () => {
+  async function importNamesakes() {
+    const { ledger, ports } = await createTestLedger();
+    await setPro(ledger, true);
+    const clientId = await addClient(ledger);
+    await addEntry(ledger, {
+      jobId: await addJob(ledger, { clientId }),
+      type: 'income',
+      amount: '90',
+    });
+    await addEntry(ledger, {
+      jobId: await addJob(ledger, { clientId }),
+      type: 'payment',
+      amount: '90',
+    });
+    await addEntry(ledger, { jobId: await addJob(ledger), type: 'income', amount: '5' });
+    const { path } = await exportRecords(ledger, ports, { dataset: 'all', range: UNBOUNDED_RANGE });
+    const files = Object.entries(unzipSync(readFileSync(path)));
+    const [, bytes] = files.find(([name]) => name.includes('entry-details'));
+
+    const target = await createTestLedger();
+    await importFile(target.ledger, 'entries', bytes);
+    return { ledger: target.ledger, bytes };
+  }
+
+  test('keeps jobs with the same title apart', async () => {
+    const { jobs } = await dumpRecords((await importNamesakes()).ledger);
+    expect(jobs.map((job) => job.balance_minor)).toEqual([9000, -9000, 500]);
+  });
+
+  test('adds nothing the second time', async () => {
+    const { ledger, bytes } = await importNamesakes();
+    expect(await importFile(ledger, 'entries', bytes)).toMatchObject({ newRows: [], problems: [] });
   });
 });

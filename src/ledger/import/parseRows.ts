@@ -17,15 +17,7 @@ export interface ParsedRows<Values> {
   skippedRowCount: number;
 }
 
-const ENGLISH_TOTAL_LABELS = [
-  'total',
-  'totals',
-  'subtotal',
-  'grand total',
-  'sum',
-  'opening balance',
-  'closing balance',
-];
+const ENGLISH_TOTAL_LABELS = ['total', 'totals', 'subtotal', 'grand total', 'sum'];
 
 /** Returns a predicate for a label such as "Total" or "Total (12)". */
 export function createTotalLabelMatcher({ vocabulary }: ImportTable) {

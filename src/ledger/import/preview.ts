@@ -100,10 +100,11 @@ export function previewImport(
 
 export function hasUnansweredQuestion(
   preview: ImportPreview,
-  { dateOrder, decimalMarks }: EntryChoices,
+  { dateOrder, decimalMarks, defaultType }: EntryChoices,
 ): boolean {
   if (preview.kind === 'clients') return false;
-  const { dateQuestion, decimalQuestions } = preview.interpretation;
+  const { dateQuestion, decimalQuestions, hasTypeQuestion } = preview.interpretation;
+  if (hasTypeQuestion && !defaultType) return true;
   if (dateQuestion && !dateOrder) return true;
   return decimalQuestions.some(({ field }) => !decimalMarks?.[field]);
 }

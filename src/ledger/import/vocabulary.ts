@@ -8,6 +8,8 @@ export interface ImportVocabulary {
   typeNames: Record<EntryType, string[]>;
   totalLabels: string[];
   balanceLabel: string;
+  /** Such as "Opening balance". */
+  balanceRowLabels: string[];
   /** The BCP 47 tag that month names are read in. */
   dateLocale: string;
   /** Whether the user writes the year first, so that 26/01/15 can mean 2026-01-15. */

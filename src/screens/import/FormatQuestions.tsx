@@ -5,6 +5,7 @@ import type { EntryChoices, Interpretation } from '../../ledger/import/entries/p
 import type { ImportTable } from '../../ledger/import/readTables';
 import { ChoiceInput } from '../../ui/fields/ChoiceField';
 import { splitDay } from '../../values/day';
+import { ENTRY_TYPES } from '../../values/enums';
 
 interface FormatQuestionsProps {
   table: ImportTable;
@@ -13,7 +14,7 @@ interface FormatQuestionsProps {
   onChange: (changes: EntryChoices) => void;
 }
 
-/** Asks for the date order and the decimal marks that the file's own values do not decide. */
+/** Asks for the date order, the decimal marks and the type that the file does not decide. */
 export function FormatQuestions({
   table,
   interpretation,
@@ -56,6 +57,15 @@ export function FormatQuestions({
           }
         />
       ))}
+      {interpretation.hasTypeQuestion && (
+        <ChoiceInput
+          label={t('importing.defaultType')}
+          hint={choices.defaultType && t(`entries.typeHint.${choices.defaultType}`)}
+          options={ENTRY_TYPES.map((value) => ({ value, label: t(`entryType.${value}`) }))}
+          value={choices.defaultType ?? null}
+          onSelect={(defaultType) => onChange({ defaultType })}
+        />
+      )}
     </>
   );
 }

@@ -52,7 +52,7 @@ export function PreviewHeader({ draft, onUpdate }: PreviewProps) {
       {isAnswered && <PreviewSummary table={table} preview={preview} />}
       {isAnswered && preview.kind === 'entries' && (
         <>
-          <SignRuleInputs rules={preview.interpretation.appliedRules} onChange={updateChoices} />
+          <SignRuleInputs interpretation={preview.interpretation} onChange={updateChoices} />
           {preview.hasRowsWithoutJob && (
             <DefaultJobInput jobId={choices.jobId} onChange={(jobId) => updateChoices({ jobId })} />
           )}

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { INFLOW_TYPES, SIGN_MODES, type SignRules } from '../../ledger/import/entries/classifier';
+import type { Interpretation } from '../../ledger/import/entries/parseEntries';
 import { COST_TYPES, ENTRY_TYPES, type EntryType } from '../../values/enums';
 import { OptionInput } from './OptionInput';
 
 interface SignRuleInputsProps {
-  /** Only the rules that affect this file. */
-  rules: Partial<SignRules>;
+  interpretation: Interpretation;
   onChange: (changes: Partial<SignRules>) => void;
 }
 
 /** Says how signs and missing types were read, and lets the user change that. */
-export function SignRuleInputs({ rules, onChange }: SignRuleInputsProps) {
+export function SignRuleInputs({ interpretation, onChange }: SignRuleInputsProps) {
   const { t } = useTranslation();
+  const { appliedRules: rules, hasTypeQuestion } = interpretation;
 
   function toTypeOption<Value extends EntryType | 'refund'>(value: Value) {
     const type: EntryType | 'refund' = value;
@@ -28,7 +29,7 @@ export function SignRuleInputs({ rules, onChange }: SignRuleInputsProps) {
           onSelect={(signMode) => onChange({ signMode })}
         />
       )}
-      {rules.defaultType && (
+      {rules.defaultType && !hasTypeQuestion && (
         <OptionInput
           label={t('importing.defaultType')}
           options={ENTRY_TYPES.map(toTypeOption)}

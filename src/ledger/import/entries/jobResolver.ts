@@ -17,7 +17,7 @@ const EMPTY_CLIENT = { company: null, phone: null, email: null, address: null, n
 export function createJobResolver(
   storedNames: StoredNames,
   newRecords: NewRecords,
-  { jobId: chosenJobId, fallbackName }: JobDefaults,
+  { jobId: chosenJobId, fallbackName, sourceJobIds }: JobDefaults & { sourceJobIds: Set<string> },
 ) {
   const getKey = memoize(toNameKey);
   const newClientIndexes = new Map<string, number>();
@@ -32,7 +32,10 @@ export function createJobResolver(
   /** An exact match wins. Otherwise a blank client or project matches any. */
   function findStoredJobIds(entry: ImportedEntry): string[] {
     if (entry.job === null && chosenJobId) return [chosenJobId];
+    if (storedNames.allJobIds.has(entry.sourceJobId)) return [entry.sourceJobId];
     const exactIds = storedNames.jobIds.get(getExactKey(entry));
+    // A stored job that other rows name by its id is not this row's job.
+    if (entry.sourceJobId) return exactIds?.filter((id) => !sourceJobIds.has(id)) ?? [];
     if (exactIds) return exactIds;
     // The fallback job of one client must not receive the rows that name no client.
     if (entry.job === null && entry.project === null) return [];
@@ -69,7 +72,8 @@ export function createJobResolver(
 
     const client = resolveClient(getClientName(entry));
     if (!client.ok) return client;
-    const jobIndex = getOrCreate(newJobIndexes, getExactKey(entry), () => {
+    const jobKey = joinKey(getExactKey(entry), entry.sourceJobId);
+    const jobIndex = getOrCreate(newJobIndexes, jobKey, () => {
       const project = entry.project === null ? null : resolveProject(entry.project, client.value);
       const job = { title: getTitle(entry), client: client.value, project, startDate: entry.date };
       return newRecords.jobs.push(job) - 1;

@@ -14,7 +14,7 @@ import {
 } from './numberColumn';
 import { createAmountReader } from './rowAmounts';
 import { createEntryRowParser, type ImportedEntry } from './rowParser';
-import { detectSignRules } from './signDetection';
+import { detectSignRules, findDeclaredType } from './signDetection';
 
 /** The user's answers and corrections. What is not set here is decided from the file. */
 export interface EntryChoices extends Partial<SignRules> {
@@ -28,6 +28,8 @@ export interface EntryChoices extends Partial<SignRules> {
 export interface Interpretation {
   dateQuestion: DateQuestion | null;
   decimalQuestions: { field: NumberField; sample: string }[];
+  /** Whether some rows have no type, and nothing in the file indicates one. */
+  hasTypeQuestion: boolean;
   /** Only the rules that affected at least one row. */
   appliedRules: Partial<SignRules>;
 }
@@ -63,11 +65,14 @@ export async function parseEntries(
     ...choices,
   });
   const parseRow = createEntryRowParser(table, { currency, dateColumn, amountReader, classifier });
+  const parsedRows = await parseRows(table, scaleCheckpoint(checkpoint, 0.2, 1), parseRow);
   return {
-    ...(await parseRows(table, scaleCheckpoint(checkpoint, 0.2, 1), parseRow)),
+    ...parsedRows,
     interpretation: {
       dateQuestion: dateColumn.question,
       decimalQuestions,
+      hasTypeQuestion:
+        classifier.appliedRules.defaultType !== undefined && !findDeclaredType(table),
       appliedRules: classifier.appliedRules,
     },
   };

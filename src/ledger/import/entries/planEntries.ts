@@ -23,10 +23,14 @@ export async function planEntries(
     records,
     scaleCheckpoint(checkpoint, 0, 0.3),
   );
+  const sourceJobIds = new Set<string>();
+  await forEachItem(records, scaleCheckpoint(checkpoint, 0.3, 0.3), ({ values }) =>
+    sourceJobIds.add(values.sourceJobId),
+  );
   const { findStoredJobIds, listSearchedJobIds, resolveJob } = createJobResolver(
     storedNames,
     plan.newRecords,
-    jobDefaults,
+    { ...jobDefaults, sourceJobIds },
   );
 
   // Rows are paired within their own job first, so that a row that is searched for in several

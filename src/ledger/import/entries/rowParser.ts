@@ -6,11 +6,13 @@ import { memoize, toKeyword } from '../keys';
 import { createTotalLabelMatcher } from '../parseRows';
 import { failRow, type RowResult } from '../problems';
 import type { ImportTable } from '../readTables';
+import { createBalanceRowMatcher } from './balanceRows';
 import type { Classifier } from './classifier';
 import type { DateColumn } from './dateColumn';
 import { isLedgerCurrency, type LedgerCurrency } from './numberColumn';
+import { createSourceJobIdReader } from './ownExport';
 import type { AmountReader } from './rowAmounts';
-import { createTypeReader } from './typeNames';
+import { createTableTypeReader } from './typeNames';
 
 const TEXT_FIELD_LIMITS = [
   { field: 'description', maxLength: TEXT_LIMITS.description },
@@ -24,7 +26,11 @@ const TEXT_FIELD_LIMITS = [
 type EntryTexts = Record<(typeof TEXT_FIELD_LIMITS)[number]['field'], string | null>;
 
 /** An entry whose job, client and project are still names. */
-export type ImportedEntry = Omit<EntryValues, 'jobId'> & EntryTexts;
+export type ImportedEntry = Omit<EntryValues, 'jobId'> &
+  EntryTexts & {
+    /** Tells jobs with the same title apart; "" if the file has no job ids. */
+    sourceJobId: string;
+  };
 
 const VOID_STATUS = /^(void|voided|deleted|declined|failed|reverted)$/i;
 
@@ -40,7 +46,9 @@ export function createEntryRowParser(
   { currency, dateColumn, amountReader, classifier }: RowParserParts,
 ) {
   const { readText } = createFieldReader(table.mapping);
-  const readTypeLabel = createTypeReader(table.vocabulary);
+  const readTypeLabel = createTableTypeReader(table);
+  const isBalanceRow = createBalanceRowMatcher(table);
+  const readSourceJobId = createSourceJobIdReader(table);
   const isTotalLabel = createTotalLabelMatcher(table);
   const isOtherCurrency = memoize(
     (text: string) => text !== '' && !isLedgerCurrency(text, currency),
@@ -62,6 +70,7 @@ export function createEntryRowParser(
   }
 
   return function parseEntryRow(row: SourceRow): RowResult<ImportedEntry | null> {
+    if (isBalanceRow(row)) return { ok: true, value: null };
     const date = dateColumn.readDate(row);
     if (!date.ok) {
       const hasDate = /^\P{L}*\d/u.test(readText(row, 'date'));
@@ -91,7 +100,14 @@ export function createEntryRowParser(
     if (!texts.ok) return texts;
     return {
       ok: true,
-      value: { date: date.value, type, isRefund, ...amounts.value, ...texts.value },
+      value: {
+        date: date.value,
+        type,
+        isRefund,
+        ...amounts.value,
+        ...texts.value,
+        sourceJobId: readSourceJobId(row),
+      },
     };
   };
 }

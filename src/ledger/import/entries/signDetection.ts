@@ -4,28 +4,30 @@ import { createFieldReader } from '../columns/fieldReader';
 import { getFieldHeader, hasAnyField } from '../columns/fields';
 import { getOrCreate, toKeyword } from '../keys';
 import type { ImportTable } from '../readTables';
+import { createBalanceRowMatcher } from './balanceRows';
 import type { SignRules } from './classifier';
 import { splitSign } from './numberText';
 import { isOwnExport } from './ownExport';
-import { createTypeReader, isCostType, isEntryType } from './typeNames';
+import { createTableTypeReader, createTypeReader, isCostType, isEntryType } from './typeNames';
 
 /** Returns the type that a title ("Expenses 2026") or a header ("Invoice Date") gives the file. */
-function findDeclaredType(table: ImportTable): EntryType | undefined {
+export function findDeclaredType(table: ImportTable): EntryType | undefined {
   const readTypeLabel = createTypeReader(table.vocabulary);
   const titleType = [...table.titles, table.sheetName]
     .map((title) => readTypeLabel(title.replace(/\d/g, '')))
     .find(isEntryType);
-  if (titleType) return titleType;
+  if (titleType || hasAnyField(table.mapping, 'type')) return titleType;
 
   // Without a client, the invoices and payments can be a supplier's.
   const hasClient = hasAnyField(table.mapping, 'client');
   for (const field of ['amount', 'date', 'category', 'reference'] as const) {
     const keyword = toKeyword(getFieldHeader(table, field));
-    if (keyword.startsWith('expense')) return 'expense';
+    if (keyword.startsWith('expense') || keyword.startsWith('cost')) return 'expense';
     if (hasClient && keyword.startsWith('payment')) return 'payment';
     if (hasClient && keyword.startsWith('invoice')) return 'income';
   }
-  return undefined;
+  const hasSupplier = table.headers.some((header) => /^(vendor|supplier|merchant)/i.test(header));
+  return hasSupplier ? 'expense' : undefined;
 }
 
 function hasBalanceColumn({ headers, vocabulary }: ImportTable): boolean {
@@ -47,7 +49,8 @@ async function countSigns(
   checkpoint: Checkpoint,
 ): Promise<SignCounts[]> {
   const { readText } = createFieldReader(table.mapping);
-  const readTypeLabel = createTypeReader(table.vocabulary);
+  const readTypeLabel = createTableTypeReader(table);
+  const isBalanceRow = createBalanceRowMatcher(table);
   const countsByText = new Map<string, SignCounts>();
   await forEachItem(table.rows, checkpoint, (row) => {
     const typeText = readText(row, 'type');
@@ -55,6 +58,7 @@ async function countSigns(
     const amountText = readText(row, 'amount');
     // A totals row has no date.
     if (label === 'unknown' || amountText === '' || !/\p{Nd}/u.test(readText(row, 'date'))) return;
+    if (isBalanceRow(row)) return;
     const createCounts = () => ({ typeText, isCost: isCostType(label), negative: 0, positive: 0 });
     const counts = getOrCreate(countsByText, typeText, createCounts);
     counts[splitSign(amountText).isNegative ? 'negative' : 'positive'] += 1;

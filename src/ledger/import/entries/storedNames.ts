@@ -16,6 +16,7 @@ export interface StoredNames {
   projectIds: Map<string, string[]>;
   /** Keyed by joinKey(client, project, title), where parts can be ANY_NAME. */
   jobIds: Map<string, string[]>;
+  allJobIds: Set<string>;
 }
 
 function appendId(idsByKey: Map<string, string[]>, key: string, id: string): void {
@@ -27,7 +28,12 @@ export async function loadStoredNames(
   checkpoint: Checkpoint,
 ): Promise<StoredNames> {
   const { db } = context;
-  const names: StoredNames = { clientIds: new Map(), projectIds: new Map(), jobIds: new Map() };
+  const names: StoredNames = {
+    clientIds: new Map(),
+    projectIds: new Map(),
+    jobIds: new Map(),
+    allJobIds: new Set(),
+  };
   const selectProjects = (afterSequence: number, limit: number) =>
     db
       .select()
@@ -58,6 +64,7 @@ export async function loadStoredNames(
     appendId(names.projectIds, joinKey(clientId, toNameKey(name)), id),
   );
   await forEachStoredRow(selectJobs, checkpoint, (job) => {
+    names.allJobIds.add(job.id);
     const clientKey = toNameKey(job.clientName);
     const titleKey = toNameKey(job.title);
     for (const projectKey of [toNameKey(job.projectName), ANY_NAME]) {

@@ -1,5 +1,8 @@
 import { ENTRY_TYPES, type CostType, type EntryType } from '../../../values/enums';
+import { createFieldReader } from '../columns/fieldReader';
+import { hasAnyField } from '../columns/fields';
 import { memoize, toKeyword } from '../keys';
+import type { ImportTable } from '../readTables';
 import type { ImportVocabulary } from '../vocabulary';
 
 /** What a cell of the type column says about its row. */
@@ -12,6 +15,8 @@ export type TypeLabel =
   | 'balanceSheet'
   | 'blank'
   | 'unknown';
+
+const SAMPLE_ROW_COUNT = 500;
 
 const ENGLISH_NAMES: [TypeLabel, string][] = [
   ['income', 'income, invoice, invoices, sales, sales invoice, revenue'],
@@ -44,4 +49,15 @@ export function createTypeReader(vocabulary: ImportVocabulary): (text: string) =
   return memoize((text) =>
     text === '' ? 'blank' : (labelByKeyword.get(toKeyword(text)) ?? 'unknown'),
   );
+}
+
+/** Beside a client, and without any income rows, a "Bill" can be the user's own: it has no type. */
+export function createTableTypeReader({ rows, mapping, vocabulary }: ImportTable) {
+  const readTypeLabel = createTypeReader(vocabulary);
+  const { readText } = createFieldReader(mapping);
+  const hasIncome = rows
+    .slice(0, SAMPLE_ROW_COUNT)
+    .some((row) => readTypeLabel(readText(row, 'type')) === 'income');
+  if (hasIncome || !hasAnyField(mapping, 'client')) return readTypeLabel;
+  return (text: string): TypeLabel => (/^bills?$/i.test(text) ? 'blank' : readTypeLabel(text));
 }
