@@ -8,10 +8,9 @@ import {
   DATABASE_FILE_NAME,
   getDatabasePath,
   getMediaDirectory,
-  getPhotoDirectory,
   PHOTO_DIRECTORY_NAME,
 } from '../storage/paths';
-import { trashOrphanPhotos } from '../storage/sweep';
+import { listStoredPhotos, trashOrphanPhotos } from '../storage/sweep';
 import type { BackupPorts } from './backupPorts';
 import { assertFreeSpace, assertWithinLimits, sumByteCounts } from './limits';
 import { FORMAT_HEADER, hashFiles, MANIFEST_FILE_NAME, type Manifest } from './manifest';
@@ -49,7 +48,7 @@ export async function writeArchive(
   options: TaskOptions,
 ): Promise<void> {
   const { db, files, directory } = context;
-  const photoFiles = await files.listDirectory(getPhotoDirectory(directory));
+  const photoFiles = await listStoredPhotos(files, directory);
   const databaseFile = { byteCount: await files.getByteCount(getDatabasePath(directory)) };
   const sourceFiles = [databaseFile, ...photoFiles];
   assertWithinLimits(sourceFiles);

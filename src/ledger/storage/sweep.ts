@@ -11,8 +11,9 @@ import { emptyTrash, moveToTrash } from './trash';
 
 export type SweepPorts = Pick<Ports, 'files' | 'photoPicker'>;
 
-export async function listStoredPhotos(files: FilePort, directory: string): Promise<string[]> {
-  return (await files.listDirectory(getPhotoDirectory(directory))).map(({ name }) => name);
+export async function listStoredPhotos(files: FilePort, directory: string) {
+  const entries = await files.listDirectory(getPhotoDirectory(directory));
+  return entries.filter(({ isDirectory }) => !isDirectory);
 }
 
 /** Trashes each of `fileNames` that no photo reference names, and returns the others. */
@@ -40,7 +41,7 @@ export async function removeTemporaryFiles({ files, photoPicker }: SweepPorts): 
 
 async function sweepPhotos(ledger: Ledger, files: FilePort): Promise<void> {
   // Listing thousands of files is slow on a phone, so it runs outside the ledger's queue.
-  const fileNames = await listStoredPhotos(files, ledger.getDirectory());
+  const fileNames = (await listStoredPhotos(files, ledger.getDirectory())).map(({ name }) => name);
   await ledger.read(async (context) => {
     await trashOrphanPhotos(context, fileNames);
     if (ledger.getUndoKind() === null) await emptyTrash(context);
