@@ -1,5 +1,6 @@
 import { toLocalDay, type Day } from '../values/day';
 import type { DateFormat } from '../values/enums';
+import { createDigitLocalizer } from './localDigits';
 
 type ExplicitDateFormat = Exclude<DateFormat, 'system'>;
 
@@ -16,16 +17,20 @@ export function detectDateOrder(formatTag: string): ExplicitDateFormat {
   return firstPart?.type === 'month' ? 'MDY' : 'DMY';
 }
 
-function formatNumericDay(day: Day, dateFormat: ExplicitDateFormat): string {
-  const [year, month, dayOfMonth] = day.split('-');
-  switch (dateFormat) {
-    case 'DMY':
-      return `${dayOfMonth}/${month}/${year}`;
-    case 'MDY':
-      return `${month}/${dayOfMonth}/${year}`;
-    case 'YMD':
-      return `${year}/${month}/${dayOfMonth}`;
-  }
+/** Applies the order of `dateFormat`, with the separator and the digits of the locale. */
+function createNumericDayFormat(formatTag: string, dateFormat: ExplicitDateFormat) {
+  const sample = new Intl.DateTimeFormat(toGregorianTag(formatTag)).format(0);
+  const [separator = '/'] = /[./-]/.exec(sample) ?? [];
+  const localizeDigits = createDigitLocalizer(formatTag);
+  return (day: Day): string => {
+    const [year, month, dayOfMonth] = day.split('-');
+    const partsByFormat = {
+      DMY: [dayOfMonth, month, year],
+      MDY: [month, dayOfMonth, year],
+      YMD: [year, month, dayOfMonth],
+    };
+    return localizeDigits(partsByFormat[dateFormat].join(separator));
+  };
 }
 
 /** Lazy and memoized, because constructing and calling Intl.DateTimeFormat is slow on Hermes. */
@@ -44,13 +49,10 @@ function createDayFormat(formatTag: string, options: Intl.DateTimeFormatOptions)
 }
 
 export function createDateFormatter(formatTag: string, dateFormat: DateFormat) {
-  const formatSystemDay = createDayFormat(formatTag, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
-  const formatDay = (day: Day) =>
-    dateFormat === 'system' ? formatSystemDay(day) : formatNumericDay(day, dateFormat);
+  const formatDay =
+    dateFormat === 'system'
+      ? createDayFormat(formatTag, { day: 'numeric', month: 'short', year: 'numeric' })
+      : createNumericDayFormat(formatTag, dateFormat);
 
   let timeFormat: Intl.DateTimeFormat | undefined;
   const formatTimestamp = (isoTimestamp: string) => {

@@ -3,6 +3,7 @@ import type { NumberStyle } from '../values/enums';
 import type { AmountFormat, Minor } from '../values/money';
 import { formatQuantityInput } from '../values/quantity';
 import { createBidiIsolates } from './bidi';
+import { createDigitLocalizer } from './localDigits';
 import type { ResolvedLocale, Separators } from './locale';
 
 // Intl.NumberFormat takes a float and has no formatToParts on iOS. It formats one sample here,
@@ -23,8 +24,7 @@ interface NumberPattern extends Separators {
   positive: Affixes;
   negative: Affixes;
   groupBoundary: RegExp;
-  /** The locale's digits from 0 to 9, or null for ASCII digits. */
-  digits: string[] | null;
+  localizeDigits: (text: string) => string;
   isolateResult: (text: string) => string;
 }
 
@@ -41,11 +41,6 @@ const STYLE_SEPARATORS: Record<NumberStyle, Separators | null> = {
 function splitSample(sample: string) {
   const [, prefix = '', body = '', suffix = ''] = /^(\P{Nd}*)(.*\p{Nd})(.*)$/u.exec(sample) ?? [];
   return { prefix, body, suffix };
-}
-
-function getLocaleDigits(formatTag: string): string[] | null {
-  const sample = new Intl.NumberFormat(formatTag, { useGrouping: false }).format(9876543210);
-  return sample === '9876543210' ? null : Array.from(sample).reverse();
 }
 
 function derivePattern(
@@ -68,7 +63,7 @@ function derivePattern(
     negative: splitSample(intlFormat.format(-SAMPLE_NUMBER)),
     groupBoundary:
       hasIndianGroups && numberStyle === 'system' ? INDIAN_GROUP_BOUNDARY : WESTERN_GROUP_BOUNDARY,
-    digits: numberStyle === 'system' ? getLocaleDigits(locale.formatTag) : null,
+    localizeDigits: createDigitLocalizer(numberStyle === 'system' ? locale.formatTag : 'en'),
     isolateResult: createBidiIsolates(locale.language.direction).isolateLocalized,
   };
 }
@@ -79,11 +74,7 @@ function applyPattern(decimalText: string, pattern: NumberPattern): string {
   const [integerPart = '', fractionPart] = decimalText.replace('-', '').split('.');
   const groupedInteger = integerPart.replace(pattern.groupBoundary, pattern.grouping);
   const body = fractionPart ? groupedInteger + pattern.decimal + fractionPart : groupedInteger;
-  const { digits } = pattern;
-  const localizedBody = digits
-    ? body.replace(/\d/g, (digit) => digits[Number(digit)] ?? digit)
-    : body;
-  return pattern.isolateResult(prefix + localizedBody + suffix);
+  return pattern.isolateResult(prefix + pattern.localizeDigits(body) + suffix);
 }
 
 /** `inexactTotalText` replaces a total that is too large to be exact. */

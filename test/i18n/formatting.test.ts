@@ -55,6 +55,19 @@ test.each([
   expect(formatDay('2027-03-05')).toBe(expectedText);
 });
 
+test.each([
+  ['de', '05.03.2027'],
+  ['nl', '05-03-2027'],
+  ['fa', '۰۵/۰۳/۲۰۲۷'],
+])(
+  'an explicit date order keeps the separator and digits of %s',
+  async (language, expectedText) => {
+    expect((await loadTestLocalization({ language })).formatDay('2027-03-05')).toContain(
+      expectedText,
+    );
+  },
+);
+
 test.each(['Pacific/Kiritimati', 'Pacific/Pago_Pago'])(
   'a day does not shift in %s',
   async (timeZone) => {

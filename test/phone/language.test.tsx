@@ -4,7 +4,7 @@ import { addJob } from '../support/records';
 import { launchWithLedger } from './support/launchApp';
 
 // It needs a plural form that English lacks: without Intl.PluralRules, i18next uses English rules.
-const LANGUAGE = { tag: 'it', formByCount: { 1: 'one', 2: 'other', 1000000: 'many' } };
+const LANGUAGE = { tag: 'pl', formByCount: { 1: 'one', 2: 'few', 5: 'many' } };
 
 const JOB_COUNT_KEY = 'dashboard.quotedForJobs';
 

@@ -1,4 +1,4 @@
-import { getCurrencies, getNumberFormatSettings } from 'react-native-localize';
+import { getCurrencies } from 'react-native-localize';
 import type { DevicePort } from '../../../src/ports/device';
 import { storeLayoutDirection } from '../layoutDirection';
 
@@ -7,11 +7,18 @@ function showSystemAction(description: string): Promise<void> {
   return Promise.resolve();
 }
 
+/** The web build of react-native-localize takes non-ASCII digits for separators. */
+function getSeparators() {
+  const parts = new Intl.NumberFormat(navigator.language).formatToParts(1234567.8);
+  const findPart = (type: string) => parts.find((part) => part.type === type)?.value ?? '';
+  return { decimalSeparator: findPart('decimal'), groupingSeparator: findPart('group') };
+}
+
 export const browserDevice: DevicePort = {
   getLocale: () => ({
     languageTags: [...navigator.languages],
     currencyCode: getCurrencies()[0] ?? null,
-    ...getNumberFormatSettings(),
+    ...getSeparators(),
   }),
   getCurrentTime: () => new Date(),
   createId: () => crypto.randomUUID(),
