@@ -6,7 +6,7 @@ const BYTES_PER_GIGABYTE = 1e9;
 // Covers zip headers, the manifest and SQLite's journals.
 const SPACE_MARGIN_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
 
-export const BACKUP_LIMITS = { gigabyteCount: 64, fileCount: 100_000 };
+const BACKUP_LIMITS = { gigabyteCount: 64, fileCount: 100_000 };
 export const MAX_BACKUP_BYTE_COUNT = BACKUP_LIMITS.gigabyteCount * BYTES_PER_GIGABYTE;
 export const MAX_MANIFEST_BYTE_COUNT = 20 * BYTES_PER_MEGABYTE;
 
