@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { clients, ledgerMetadata, projects } from '../db/schema';
+import { createCheckpoint } from '../values/task';
+import { forEachChunk } from './chunks';
 import type { ReadContext, WriteContext } from './context';
 import { requireRow } from './records';
 
@@ -36,7 +38,8 @@ function mergeRows(rankedRows: NamedRow[], newRows: NamedRow[], compareRows: Com
     segments.push(rankedRows.slice(startIndex, insertionIndex), [row]);
     startIndex = insertionIndex;
   }
-  return [...segments.flat(), ...rankedRows.slice(startIndex)];
+  // concat copies whole segments; flat() and spread visit each row.
+  return ([] as NamedRow[]).concat(...segments, rankedRows.slice(startIndex));
 }
 
 export async function getCollationLocale({ db }: ReadContext): Promise<string> {
@@ -51,12 +54,16 @@ export async function updateNameRanks(context: WriteContext, table: RankedTable)
     .from(table)
     .orderBy(table.nameRank);
 
-  const changedRanks = mergeRows(
-    rows.filter((row) => row.nameRank !== null),
-    rows.filter((row) => row.nameRank === null),
-    (first, second) =>
-      collator.compare(first.name, second.name) || first.sequence - second.sequence,
-  ).flatMap((row, rank) => (row.nameRank === rank ? [] : [[row.sequence, rank]]));
+  const compareRows: CompareRows = (first, second) =>
+    collator.compare(first.name, second.name) || first.sequence - second.sequence;
+  const newRows = rows.filter((row) => row.nameRank === null);
+  let sortedRows: NamedRow[] = rows.filter((row) => row.nameRank !== null);
+  await forEachChunk(newRows, createCheckpoint(), (chunk) => {
+    sortedRows = mergeRows(sortedRows, chunk, compareRows);
+  });
+  const changedRanks = sortedRows.flatMap((row, rank) =>
+    row.nameRank === rank ? [] : [[row.sequence, rank]],
+  );
 
   await context.db.run(sql`
     update ${table} set name_rank = value ->> 1

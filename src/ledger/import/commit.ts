@@ -10,7 +10,7 @@ import { updateNameRanks } from '../nameOrder';
 import { assertCapacity } from '../plan/rules';
 import { toProjectColumns } from '../projects/commands';
 import { createRecordIdentity, requireRow } from '../records';
-import { forEachChunk, scaleCheckpoint, type Checkpoint } from './chunks';
+import { forEachChunk, scaleCheckpoint, type Checkpoint } from '../chunks';
 import { planClients } from './clients/planClients';
 import { planEntries } from './entries/planEntries';
 import type { NewRecords, RecordReference } from './plan';

@@ -1,4 +1,4 @@
-import { forEachItem, type Checkpoint } from './chunks';
+import { forEachItem, type Checkpoint } from '../chunks';
 import { createFieldReader } from './columns/fieldReader';
 import { getCellText, type SourceRow } from './formats/sheet';
 import { toKeyword } from './keys';

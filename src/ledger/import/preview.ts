@@ -5,7 +5,7 @@ import type { ClientValues } from '../clients/form';
 import type { ReadContext } from '../context';
 import { getRemainingCapacity } from '../plan/rules';
 import { getSettings } from '../settings/queries';
-import { forEachItem, scaleCheckpoint, type Checkpoint } from './chunks';
+import { forEachItem, scaleCheckpoint, type Checkpoint } from '../chunks';
 import { parseClients } from './clients/parseClients';
 import { planClients } from './clients/planClients';
 import { listMissingFields } from './columns/fields';

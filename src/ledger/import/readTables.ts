@@ -1,5 +1,5 @@
 import { createCheckpoint, type TaskOptions } from '../../values/task';
-import { scaleCheckpoint, type Checkpoint } from './chunks';
+import { scaleCheckpoint, type Checkpoint } from '../chunks';
 import { listMissingFields, type ColumnMapping, type ImportKind } from './columns/fields';
 import { createHeaderMatcher, type HeaderMatcher } from './columns/headerMatcher';
 import { matchColumns } from './columns/matchColumns';

@@ -1,4 +1,4 @@
-import { forEachItem, type Checkpoint } from './chunks';
+import { forEachItem, type Checkpoint } from '../chunks';
 import type { HeaderMatcher } from './columns/headerMatcher';
 import {
   getCellText,

@@ -2,7 +2,7 @@ import { gt } from 'drizzle-orm';
 import { clients } from '../../../db/schema';
 import type { ClientValues } from '../../clients/form';
 import type { ReadContext } from '../../context';
-import { forEachItem, type Checkpoint } from '../chunks';
+import { forEachItem, type Checkpoint } from '../../chunks';
 import { forEachStoredRow } from '../forEachStoredRow';
 import { joinKey, toNameKey } from '../keys';
 import type { ParsedRow } from '../parseRows';

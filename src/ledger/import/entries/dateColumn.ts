@@ -1,5 +1,5 @@
 import type { Day } from '../../../values/day';
-import { forEachItem, type Checkpoint } from '../chunks';
+import { forEachItem, type Checkpoint } from '../../chunks';
 import { findColumnIndex } from '../columns/fields';
 import { getCellText, type SourceRow } from '../formats/sheet';
 import { memoize } from '../keys';

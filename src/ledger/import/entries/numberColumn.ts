@@ -2,7 +2,7 @@ import { listCurrencySigns } from '../../../values/currency';
 import type { DecimalMark } from '../../../values/decimal';
 import { parseAmount, type AmountFormat } from '../../../values/money';
 import { parseQuantity } from '../../../values/quantity';
-import { forEachItem, type Checkpoint } from '../chunks';
+import { forEachItem, type Checkpoint } from '../../chunks';
 import { findColumnIndex } from '../columns/fields';
 import { findCurrency } from '../columns/headerMatcher';
 import { getCellText, type SourceRow } from '../formats/sheet';

@@ -1,6 +1,6 @@
 import type { ReadContext } from '../../context';
 import { getJob } from '../../jobs/queries';
-import { forEachItem, scaleCheckpoint, type Checkpoint } from '../chunks';
+import { forEachItem, scaleCheckpoint, type Checkpoint } from '../../chunks';
 import type { ParsedRow } from '../parseRows';
 import { createEmptyPlan, type ImportPlan } from '../plan';
 import { createJobResolver, type JobDefaults } from './jobResolver';
@@ -55,9 +55,10 @@ export async function planEntries(
       return;
     }
     const category = resolveCategory(entry.category);
-    const values = category === entry.category ? entry : { ...entry, category };
-    plan.newRows.push({ rowNumber, values });
-    plan.newRecords.entries.push({ values, job: job.value });
+    const newRow =
+      category === entry.category ? record : { rowNumber, values: { ...entry, category } };
+    plan.newRows.push(newRow);
+    plan.newRecords.entries.push({ values: newRow.values, job: job.value });
   });
   return plan;
 }

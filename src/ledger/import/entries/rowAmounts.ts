@@ -3,7 +3,7 @@ import type { EntryType } from '../../../values/enums';
 import { MAX_AMOUNT_MINOR, toMinor } from '../../../values/money';
 import { calculateLineTotal, MILLI_PER_UNIT } from '../../../values/quantity';
 import { hasQuantity, type EntryValues } from '../../entries/form';
-import { forEachItem, type Checkpoint } from '../chunks';
+import { forEachItem, type Checkpoint } from '../../chunks';
 import { createFieldReader } from '../columns/fieldReader';
 import { hasAnyField } from '../columns/fields';
 import type { SourceRow } from '../formats/sheet';

@@ -1,5 +1,5 @@
 import type { EntryType } from '../../../values/enums';
-import { forEachItem, type Checkpoint } from '../chunks';
+import { forEachItem, type Checkpoint } from '../../chunks';
 import { createFieldReader } from '../columns/fieldReader';
 import { getFieldHeader, hasAnyField } from '../columns/fields';
 import { getOrCreate, toKeyword } from '../keys';

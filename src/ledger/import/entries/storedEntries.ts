@@ -2,7 +2,7 @@ import { and, count, desc, gt, isNotNull, sql } from 'drizzle-orm';
 import { isInList } from '../../../db/expressions';
 import { entries } from '../../../db/schema';
 import type { ReadContext } from '../../context';
-import { forEachItem, type Checkpoint } from '../chunks';
+import { forEachItem, type Checkpoint } from '../../chunks';
 import { forEachStoredRow } from '../forEachStoredRow';
 import { getOrCreate, joinKey, memoize, toNameKey } from '../keys';
 import type { ParsedRow } from '../parseRows';

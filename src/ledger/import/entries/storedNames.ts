@@ -1,7 +1,7 @@
 import { eq, gt } from 'drizzle-orm';
 import { clients, jobs, projects } from '../../../db/schema';
 import type { ReadContext } from '../../context';
-import type { Checkpoint } from '../chunks';
+import type { Checkpoint } from '../../chunks';
 import { forEachStoredClient } from '../clients/planClients';
 import { forEachStoredRow } from '../forEachStoredRow';
 import { getOrCreate, joinKey, toNameKey } from '../keys';

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
-import type { Checkpoint } from '../chunks';
+import type { Checkpoint } from '../../chunks';
 import { ImportFileError } from '../fileErrors';
+import { memoize } from '../keys';
 import { appendRow, HEADER_SEARCH_ROW_COUNT, type Cell, type SourceRow } from './sheet';
 
 // The comma is last, so that it loses a tie: it also occurs in names and amounts.
@@ -58,6 +59,8 @@ export function readCsvRows(
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE.exec(fileText) ?? [];
   const text = fileText.slice(separatorLine.length);
   const rows: SourceRow[] = [];
+  // Dates, names and categories repeat, so equal cells share one string.
+  const internCell = memoize((cell: string) => cell);
   let rowNumber = 0;
   let chunksInRow = 0;
 
@@ -70,7 +73,7 @@ export function readCsvRows(
     }
     for (const cells of data) {
       rowNumber += 1;
-      appendRow(rows, { rowNumber, cells: removeTrailingCarriageReturn(cells) });
+      appendRow(rows, { rowNumber, cells: removeTrailingCarriageReturn(cells).map(internCell) });
     }
   }
 

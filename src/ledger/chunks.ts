@@ -1,4 +1,4 @@
-import type { createCheckpoint } from '../../values/task';
+import type { createCheckpoint } from '../values/task';
 
 export type Checkpoint = ReturnType<typeof createCheckpoint>;
 
