@@ -1,5 +1,5 @@
 import { useRef, type RefObject } from 'react';
-import { ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
+import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 import { useKeyboardTop } from '../hooks/useKeyboardTop';
 
 /** Room for the hint or error below a field. */
@@ -14,7 +14,11 @@ export interface FormScrollViewProps extends Pick<
 }
 
 /** Keeps the focused input in view when the keyboard shrinks the viewport, which iOS does not do. */
-export function FormScrollView({ initialViewRef, ...props }: FormScrollViewProps) {
+export function FormScrollView({
+  initialViewRef,
+  contentContainerStyle,
+  children,
+}: FormScrollViewProps) {
   const isKeyboardOpen = useKeyboardTop() !== null;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -43,9 +47,7 @@ export function FormScrollView({ initialViewRef, ...props }: FormScrollViewProps
 
   return (
     <ScrollView
-      {...props}
       ref={scrollRef}
-      innerViewRef={contentRef as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}
       onScroll={(event) => {
@@ -57,6 +59,10 @@ export function FormScrollView({ initialViewRef, ...props }: FormScrollViewProps
         if (isFirstLayout) scrollToInitialView();
         scrollToFocusedInput();
       }}
-    />
+    >
+      <View ref={contentRef} collapsable={false} style={contentContainerStyle}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }

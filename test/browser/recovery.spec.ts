@@ -1,17 +1,18 @@
-import { expect, test } from '@playwright/test';
 import { sql } from 'drizzle-orm';
 import { getDatabasePath } from '../../src/ledger/storage/paths';
 import { corruptRootPage } from '../faults/support/corruption';
 import { openOnboardedLedger, seedRecords } from '../faults/support/seedRecords';
 import { createNodePorts } from '../support/nodePorts';
-import { AppDriver } from './support/AppDriver';
 import { expectSeededTotals, pickBackupFile, seedAndBackUp } from './support/backupSteps';
 import { uploadDirectory } from './support/browserStorage';
 import { captureDownload } from './support/devControls';
+import { expect, test } from './support/fixtures';
 
-// The `app` fixture fails on console errors, and React logs one for each error that it catches.
-
-test('a damaged ledger can be shared, then replaced from a backup', async ({ page }, testInfo) => {
+test('a damaged ledger can be shared, then replaced from a backup', async ({
+  app,
+  page,
+}, testInfo) => {
+  app.expectedConsoleError = /corrupt/i;
   const rootDirectory = testInfo.outputPath('device');
   const ports = createNodePorts(rootDirectory);
   const ledger = await openOnboardedLedger(ports);
@@ -19,7 +20,6 @@ test('a damaged ledger can be shared, then replaced from a backup', async ({ pag
   await ledger.close();
   corruptRootPage(getDatabasePath(ledger.getDirectory()), 'daily_totals');
   await uploadDirectory(page, rootDirectory);
-  const app = new AppDriver(page);
 
   await page.goto('/');
   await expect(app.getByText('The file that holds the records is damaged.')).toBeVisible();
@@ -31,8 +31,8 @@ test('a damaged ledger can be shared, then replaced from a backup', async ({ pag
   await expectSeededTotals(app);
 });
 
-test('a screen that throws shows a way back', async ({ page }) => {
-  const app = new AppDriver(page);
+test('a screen that throws shows a way back', async ({ app }) => {
+  app.expectedConsoleError = /Invalid time value/;
   await app.openWithLedger(async (ledger) => {
     await seedRecords(ledger);
     // Formatting this timestamp throws while the note renders.
@@ -47,8 +47,12 @@ test('a screen that throws shows a way back', async ({ page }) => {
   await expect(app.getByRole('heading', 'Jobs')).toBeVisible();
 });
 
-test('a full disk is a clear message, and the form is kept', async ({ page, context, baseURL }) => {
-  const app = new AppDriver(page);
+test('a full disk is a clear message, and the form is kept', async ({
+  app,
+  page,
+  context,
+  baseURL,
+}) => {
   const session = await context.newCDPSession(page);
   const setQuota = (quotaSize) =>
     session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
