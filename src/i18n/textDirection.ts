@@ -7,6 +7,8 @@ const POP_ISOLATE = '\u2069';
 /** The Hebrew and Arabic blocks, and the isolate around a localized date or amount. */
 const RTL_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u2067]/;
 const RTL_CHARACTERS = new RegExp(RTL_CHARACTER, 'g');
+/** Their zero is a dot, so a middle dot beside a number would read as one more digit. */
+const ARABIC_INDIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/;
 const LETTER = /\p{L}/u;
 
 /** An empty part is left out. */
@@ -21,9 +23,10 @@ function isolateLines(text: string, direction: keyof typeof ISOLATES): string {
 export function joinDetails(parts: readonly TextPart[]): string {
   const texts = parts.filter((part): part is string => Boolean(part));
   const hasRtlText = texts.some((text) => RTL_CHARACTER.test(text));
+  const separator = texts.some((text) => ARABIC_INDIC_DIGIT.test(text)) ? ' | ' : ' · ';
   return texts
     .map((text) => (hasRtlText && !text.includes(POP_ISOLATE) ? isolateLines(text, 'auto') : text))
-    .join(' · ');
+    .join(separator);
 }
 
 /**

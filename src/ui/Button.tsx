@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 import { AppIcon, type IconName } from './AppIcon';
-import { LAYOUT_DIRECTION } from './layoutDirection';
 import { Text } from './Text';
 import { layout, MIN_TARGET_SIZE, SPACING, useAppTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -59,19 +58,13 @@ export function Button({
 interface IconButtonProps extends Action {
   icon: IconName;
   color?: string;
-  /** Mirrors the icon in a right-to-left layout. */
-  isDirectional?: boolean;
 }
 
-export function IconButton({ label, icon, color, isDirectional, onPress }: IconButtonProps) {
+export function IconButton({ label, icon, color, onPress }: IconButtonProps) {
   const { colors } = useAppTheme();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.iconButton}>
-      <AppIcon
-        name={icon}
-        color={color ?? colors.onSurfaceVariant}
-        direction={isDirectional ? LAYOUT_DIRECTION : 'ltr'}
-      />
+      <AppIcon name={icon} color={color ?? colors.onSurfaceVariant} />
     </Touchable>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppIcon, type IconName } from './AppIcon';
 import { useHasLargeFont } from './fontScale';
-import { LAYOUT_DIRECTION } from './layoutDirection';
 import { Text } from './Text';
 import { layout, SPACING, useAppTheme } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -59,7 +58,7 @@ export function ListRow({
         {children}
       </View>
       {trailingIcon && !hasLargeFont && (
-        <AppIcon name={trailingIcon} color={colors.onSurfaceVariant} direction={LAYOUT_DIRECTION} />
+        <AppIcon name={trailingIcon} color={colors.onSurfaceVariant} />
       )}
     </>
   );

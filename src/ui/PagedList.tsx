@@ -7,7 +7,7 @@ import { layout } from './theme';
 
 interface PagedListProps<Row> extends Pick<
   FlashListProps<Row>,
-  'numColumns' | 'ItemSeparatorComponent' | 'ListFooterComponent'
+  'ItemSeparatorComponent' | 'ListFooterComponent'
 > {
   result: PagedReadResult<Row>;
   /** Rows are recycled, so a row component must not hold state. */

@@ -41,7 +41,7 @@ export function ScreenHeader({
     <View style={styles.header}>
       {onClose && <IconButton icon="close" label={t('common.close')} onPress={onClose} />}
       {onBack && !onClose && (
-        <IconButton icon="arrow-left" isDirectional label={t('common.back')} onPress={onBack} />
+        <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
       )}
       <View
         {...useInitialFocus(autoFocus)}

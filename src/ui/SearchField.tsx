@@ -19,7 +19,13 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, fonts } = useAppTheme();
   return (
-    <View style={[layout.row, styles.field, { backgroundColor: colors.surfaceVariant }]}>
+    <View
+      style={[
+        layout.row,
+        styles.field,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
       <AppIcon name="magnify" color={colors.onSurfaceVariant} />
       <TextInput
         {...inputProps}
@@ -51,6 +57,7 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.lg,
     marginBottom: SPACING.sm,
     paddingStart: SPACING.lg,
+    borderWidth: 1,
     borderRadius: MIN_TARGET_SIZE / 2,
   },
   input: {

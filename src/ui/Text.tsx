@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { orientText } from '../i18n/textDirection';
 import { MaxFontScaleContext } from './fontScale';
-import { LAYOUT_DIRECTION } from './layoutDirection';
+import { IS_RTL, LAYOUT_DIRECTION } from './layoutDirection';
 import { useAppTheme, type AppTheme } from './theme';
 
 /** Headings start large, and at the full scale a single word would not fit on a line. */
@@ -36,7 +36,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
       {...props}
-      style={[styles.text, fonts[variant], { color: colors[TONE_COLORS[tone]] }, style]}
+      style={[
+        fonts[variant],
+        IS_RTL ? styles.rightToLeft : styles.leftToRight,
+        { color: colors[TONE_COLORS[tone]] },
+        style,
+      ]}
     >
       {typeof children === 'string' ? orientText(children, LAYOUT_DIRECTION) : children}
     </NativeText>
@@ -44,5 +49,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
-  text: { writingDirection: LAYOUT_DIRECTION },
+  leftToRight: { writingDirection: 'ltr' },
+  // Letter spacing would separate the joined letters of Arabic script.
+  rightToLeft: { writingDirection: 'rtl', letterSpacing: 0 },
 });

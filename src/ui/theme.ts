@@ -99,6 +99,8 @@ export const darkTheme: AppTheme = {
     inverseOnSurface: '#2B3230',
     inversePrimary: '#005A51',
     error: '#FFB4AB',
+    errorContainer: '#5C1F1B',
+    onErrorContainer: '#FFDAD6',
     backdrop: 'rgba(0, 0, 0, 0.6)',
     owed: '#FFB873',
     elevation: {

@@ -25,5 +25,6 @@ test('screenshots of the README', async ({ app, page }) => {
   await tour.pressControl('dashboard.quickAdd');
   await tour.pressControl('entryType.expense', 'radio');
   await tour.fillField('entries.amount', '42.50');
+  await app.pressButton('Fuel');
   await tour.visitView('quick-add', 'form.amountReadAs');
 });

@@ -27,9 +27,9 @@ function ComparisonRows(props: { backupCounts: RecordCounts; deviceCounts: Recor
   return (
     <>
       <View aria-hidden style={layout.row}>
-        <View style={layout.fill} />
-        <Cell variant="labelLarge">{t('backupCounts.inBackup')}</Cell>
-        <Cell variant="labelLarge" tone="muted">
+        <View style={styles.kindCell} />
+        <Cell variant="labelMedium">{t('backupCounts.inBackup')}</Cell>
+        <Cell variant="labelMedium" tone="muted">
           {t('backupCounts.onDevice')}
         </Cell>
       </View>
@@ -41,7 +41,7 @@ function ComparisonRows(props: { backupCounts: RecordCounts; deviceCounts: Recor
           aria-label={t('backupCounts.comparison', row)}
           style={layout.row}
         >
-          <Text tone="muted" style={layout.fill}>
+          <Text variant="bodyMedium" tone="muted" style={styles.kindCell}>
             {row.kind}
           </Text>
           <Cell>{row.backupCount}</Cell>
@@ -81,5 +81,6 @@ export function CountsCard({ title, counts, deviceCounts }: CountsCardProps) {
 }
 
 const styles = StyleSheet.create({
+  kindCell: { flex: 1.3 },
   cell: { flex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
 });

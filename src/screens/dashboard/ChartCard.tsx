@@ -90,7 +90,6 @@ export function ChartCard({ chart, selectedRange, onSelectRange }: ChartCardProp
         <IconButton
           icon={showsList ? 'chart-bar' : 'format-list-bulleted'}
           label={showsList ? t('chart.showChart') : t('chart.showList')}
-          isDirectional
           onPress={() => setShowsList(!showsList)}
         />
       </View>

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../ui/AppIcon';
-import { LAYOUT_DIRECTION } from '../../ui/layoutDirection';
 import { Text } from '../../ui/Text';
 import { layout, SPACING, useAppTheme } from '../../ui/theme';
 
@@ -12,7 +11,7 @@ export function LinkLabel({ label }: { label: string }) {
       <Text variant="labelLarge" tone="muted" style={[layout.grow, layout.shrink]}>
         {label}
       </Text>
-      <AppIcon name="chevron-right" size={20} color={colors.primary} direction={LAYOUT_DIRECTION} />
+      <AppIcon name="chevron-right" size={20} color={colors.primary} />
     </View>
   );
 }

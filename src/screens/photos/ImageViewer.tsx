@@ -83,12 +83,7 @@ export function ImageViewer({ image, onPrevious, onNext, children }: ImageViewer
       <View style={styles.toolbar}>
         <View style={styles.pageButton}>
           {onPrevious && (
-            <IconButton
-              icon="chevron-left"
-              isDirectional
-              label={t('photos.previous')}
-              onPress={onPrevious}
-            />
+            <IconButton icon="chevron-left" label={t('photos.previous')} onPress={onPrevious} />
           )}
         </View>
         {hasImage && (
@@ -106,14 +101,7 @@ export function ImageViewer({ image, onPrevious, onNext, children }: ImageViewer
           </View>
         )}
         <View style={styles.pageButton}>
-          {onNext && (
-            <IconButton
-              icon="chevron-right"
-              isDirectional
-              label={t('photos.next')}
-              onPress={onNext}
-            />
-          )}
+          {onNext && <IconButton icon="chevron-right" label={t('photos.next')} onPress={onNext} />}
         </View>
       </View>
     </View>

@@ -12,7 +12,9 @@ import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { Thumbnail } from './Thumbnail';
 
-const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
+const MIN_COLUMN_WIDTH = 112;
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 4;
 
 function PhotoTile({ photo }: { photo: Photo }) {
   const { t } = useTranslation();
@@ -37,17 +39,33 @@ function PhotoTile({ photo }: { photo: Photo }) {
   );
 }
 
+/** FlashList's own columns are positioned from the left; a flex row follows the layout direction. */
+function groupIntoRows(photos: Photo[], columnCount: number) {
+  return photos.flatMap(({ id }, index) =>
+    index % columnCount === 0 ? { id, photos: photos.slice(index, index + columnCount) } : [],
+  );
+}
+
 export function JobPhotosTab({ jobId, onCreate }: { jobId: string; onCreate: () => void }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const result = usePagedRead(listPhotos, { jobId });
+  const fittingColumnCount = Math.floor(width / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = Math.min(Math.max(fittingColumnCount, MIN_COLUMN_COUNT), MAX_COLUMN_COUNT);
   return (
     <View style={styles.grid}>
       <PagedList
-        result={result}
-        numColumns={width / fontScale < MIN_WIDTH_FOR_THREE_COLUMNS ? 2 : 3}
+        result={{ ...result, data: result.data && groupIntoRows(result.data, columnCount) }}
         ItemSeparatorComponent={null}
-        renderRow={(photo) => <PhotoTile photo={photo} />}
+        renderRow={({ photos }) => (
+          <View style={styles.row}>
+            {photos.map((photo) => (
+              <View key={photo.id} style={{ width: `${100 / columnCount}%` }}>
+                <PhotoTile photo={photo} />
+              </View>
+            ))}
+          </View>
+        )}
         emptyState={
           <EmptyState
             icon="camera-outline"
@@ -62,6 +80,7 @@ export function JobPhotosTab({ jobId, onCreate }: { jobId: string; onCreate: () 
 
 const styles = StyleSheet.create({
   grid: { flex: 1, paddingHorizontal: SPACING.md },
+  row: { flexDirection: 'row' },
   tile: {
     justifyContent: 'flex-start',
     gap: SPACING.xs,

@@ -38,7 +38,7 @@ export function RecordPicker({
   return (
     <PickerSheet
       title={title}
-      searchLabel={canCreate ? t('picker.searchOrAdd') : undefined}
+      subtitle={canCreate ? t('picker.searchOrAdd') : undefined}
       onDismiss={onDismiss}
     >
       {(searchText) => children({ searchText, canCreate, onSelect: selectRecord })}

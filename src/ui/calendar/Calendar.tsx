@@ -59,13 +59,11 @@ export function Calendar({ selectedDay, onSelect }: CalendarProps) {
         </Touchable>
         <IconButton
           icon="chevron-left"
-          isDirectional
           label={showsYear ? formatYear(previousStart) : t('calendar.previousMonth')}
           onPress={() => showPage(previousStart)}
         />
         <IconButton
           icon="chevron-right"
-          isDirectional
           label={showsYear ? formatYear(nextStart) : t('calendar.nextMonth')}
           onPress={() => showPage(nextStart)}
         />

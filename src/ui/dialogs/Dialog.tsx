@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Button, type Action } from '../Button';
 import { PinnedContent } from '../fontScale';
 import { FormScrollView, type FormScrollViewProps } from '../FormScrollView';
@@ -54,6 +55,7 @@ export function Dialog({
         <DialogHeading key={title} title={title} message={message} />
         {children}
       </FormScrollView>
+      {children && <Divider />}
       <PinnedContent>
         <View style={[layout.gutter, styles.actions]}>
           {actions.map((action, index) => (

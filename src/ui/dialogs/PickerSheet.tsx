@@ -7,8 +7,7 @@ import { Overlay } from './Overlay';
 
 interface PickerSheetProps {
   title: string;
-  /** Defaults to "Search". */
-  searchLabel?: string;
+  subtitle?: string;
   onDismiss: () => void;
   /** Renders the choices that match `searchText`. */
   children: (searchText: string) => ReactNode;
@@ -16,17 +15,13 @@ interface PickerSheetProps {
 
 // The text state lives inside the portal: an update passed through a portal lands one render
 // late, which makes a controlled input drop characters.
-function PickerContent({ title, searchLabel, onDismiss, children }: PickerSheetProps) {
+function PickerContent({ title, subtitle, onDismiss, children }: PickerSheetProps) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   return (
     <>
-      <ScreenHeader autoFocus title={title} onClose={onDismiss} />
-      <SearchField
-        label={searchLabel ?? t('common.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <ScreenHeader autoFocus title={title} subtitle={subtitle} onClose={onDismiss} />
+      <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
       {children(searchText)}
     </>
   );

@@ -44,7 +44,14 @@ async function addTourRecords(ledger, { nameSuffix, income, payment, unitCost })
   });
   await addEntry(ledger, { jobId, type: 'income', amount: income, date: '2027-01-08' });
   await addEntry(ledger, { jobId, type: 'payment', amount: payment, date: '2027-01-11' });
-  await addEntry(ledger, { jobId, isRefund: true, amount: unitCost, date: '2027-01-12' });
+  await addEntry(ledger, { jobId, description: 'Diesel', amount: '24.60', date: '2027-01-14' });
+  await addEntry(ledger, {
+    jobId,
+    type: 'material',
+    isRefund: true,
+    amount: unitCost,
+    date: '2027-01-12',
+  });
   await addEntry(ledger, {
     jobId,
     type: 'material',

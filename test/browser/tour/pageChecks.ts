@@ -32,6 +32,9 @@ export function listControlProblems(minTargetSize) {
 
 /** Finds text that leaves its container or the screen sideways, or breaks where it must not. */
 export function listLayoutProblems() {
+  // A longer word cannot fit on a line. Scripts without letter case can break between letters.
+  const FITTING_WORD = /(?<!\p{LC})\p{LC}{2,24}(?!\p{LC})/gu;
+
   function getTextRange(node, start = 0, end = node.length) {
     const range = new Range();
     range.setStart(node, start);
@@ -65,6 +68,7 @@ export function listLayoutProblems() {
     if (wordBounds.some((bounds) => overflowsAncestor(node, bounds))) return 'Overflow';
     if (listMatchRanges(node, /\p{Nd}[\p{Nd}.,]*\p{Nd}/gu).some(hasLineBreak))
       return 'Split number';
+    if (listMatchRanges(node, FITTING_WORD).some(hasLineBreak)) return 'Split word';
     const isTabLabel = node.parentElement.closest('[role=tab]') !== null;
     return isTabLabel && hasLineBreak(getTextRange(node)) ? 'Wrapped tab label' : null;
   }
