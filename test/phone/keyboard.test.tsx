@@ -65,11 +65,10 @@ describe('KeyboardSafeView', () => {
 });
 
 describe('FormScrollView', () => {
-  /** The preset has no layout engine, so this supplies the content view and the measurement. */
+  /** The preset has no layout engine, so this supplies the measurement. */
   function renderWithFocusedInput({ top, height }) {
     renderWithHeight(<FormScrollView />, 700);
     const scrollView = screen.UNSAFE_getByType(ScrollView);
-    scrollView.props.innerViewRef.current = {};
     jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
       measureLayout: (_contentView, onSuccess) => onSuccess(0, top, 400, height),
     });
