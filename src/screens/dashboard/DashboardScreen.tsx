@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useCreateActions } from '../../hooks/useCreateActions';
 import { usePeriodRange } from '../../hooks/usePeriodRange';
 import { useRead } from '../../hooks/useRead';
-import { getChart, hasChartData } from '../../ledger/reports/chart';
 import { getDashboard } from '../../ledger/reports/dashboard';
 import { useStackNavigation } from '../../navigation/routes';
 import { ChipBar } from '../../ui/Chip';
@@ -12,7 +11,7 @@ import { Screen } from '../../ui/Screen';
 import { ScrollContent } from '../../ui/ScrollContent';
 import { BackupReminder } from '../backup/BackupReminder';
 import { AdvancedSummaryCard } from './AdvancedSummaryCard';
-import { ChartCard } from './ChartCard';
+import { DashboardChart } from './DashboardChart';
 import { FirstStepCard } from './FirstStepCard';
 import { OpenWorkCard } from './OpenWorkCard';
 import { OutstandingCard } from './OutstandingCard';
@@ -25,7 +24,6 @@ export function DashboardScreen() {
   const { openNewEntry } = useCreateActions();
   const { period, chartPeriod, selectPeriod, selectChartRange } = useDashboardPeriod();
   const result = useRead(getDashboard, usePeriodRange(period));
-  const chartResult = useRead(getChart, usePeriodRange(chartPeriod));
   const quickAdd = { label: t('dashboard.quickAdd'), onPress: openNewEntry };
 
   return (
@@ -55,17 +53,11 @@ export function DashboardScreen() {
             <OutstandingCard dashboard={dashboard} />
             <TotalCards totals={dashboard.totals} period={period} />
             <BackupReminder />
-            <ReadView result={chartResult}>
-              {(chart) =>
-                hasChartData(chart) && (
-                  <ChartCard
-                    chart={chart}
-                    selectedRange={dashboard.range}
-                    onSelectRange={(range) => selectChartRange(chart.unit, range)}
-                  />
-                )
-              }
-            </ReadView>
+            <DashboardChart
+              period={chartPeriod}
+              selectedRange={dashboard.range}
+              onSelectRange={selectChartRange}
+            />
             <OpenWorkCard dashboard={dashboard} />
             <AdvancedSummaryCard period={period} />
           </ScrollContent>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useLocalization } from '../../../hooks/contexts';
 import type { Editor } from '../../../hooks/useEditor';
@@ -22,7 +23,10 @@ export interface EntryFieldProps {
 
 const TYPE_ORDER: EntryType[] = ['expense', 'material', 'income', 'payment'];
 
-export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDraft }) {
+export const EntryFields = memo(function EntryFields({
+  form,
+  draft,
+}: EntryFieldProps & { draft: EntryDraft }) {
   const { t } = useLocalization();
   const { control } = form;
   const { storedEntry, receiptFileName } = draft;
@@ -88,4 +92,4 @@ export function EntryFields({ form, draft }: EntryFieldProps & { draft: EntryDra
       </MoreFields>
     </>
   );
-}
+});
