@@ -12,9 +12,10 @@ export function toGregorianTag(formatTag: string): string {
 export function detectDateOrder(formatTag: string): ExplicitDateFormat {
   const firstPart = new Intl.DateTimeFormat(toGregorianTag(formatTag))
     .formatToParts(0)
-    .find((part) => ['year', 'month', 'day'].includes(part.type));
-  if (firstPart?.type === 'year') return 'YMD';
-  return firstPart?.type === 'month' ? 'MDY' : 'DMY';
+    .find((part) => part.type !== 'literal');
+  if (firstPart?.type === 'day') return 'DMY';
+  // Hermes on Android gives a year in non-ASCII digits the type "yearName", not "year".
+  return firstPart?.type === 'month' ? 'MDY' : 'YMD';
 }
 
 /** Applies the order of `dateFormat`, with the separator and the digits of the locale. */
