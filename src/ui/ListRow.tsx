@@ -8,7 +8,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ListRowProps extends Pick<
   TouchableProps,
-  'ref' | 'role' | 'aria-label' | 'aria-checked'
+  'ref' | 'role' | 'aria-label' | 'aria-checked' | 'aria-expanded'
 > {
   title: ReactNode;
   subtitle?: ReactNode;
@@ -83,5 +83,3 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1, flexShrink: 1 },
   titleColumn: { flexBasis: '50%', minWidth: '50%' },
 });
-
-export { joinDetails } from '../i18n/textDirection';

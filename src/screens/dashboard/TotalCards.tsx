@@ -16,9 +16,9 @@ const AMOUNT_SIZES = [
   { variant: 'titleLarge', characterWidth: 12 },
   { variant: 'titleMedium', characterWidth: 9 },
 ] as const;
-const MIN_LABEL_WIDTH = 104;
+const MIN_LABEL_WIDTH = 112;
 /** The screen's gutters, the padding of two cards and the gap between them. */
-const TWO_COLUMN_SPACING = 6 * SPACING.lg + SPACING.md;
+const TWO_COLUMN_SPACING = 4 * SPACING.lg + 3 * SPACING.md;
 
 export function TotalCards({ totals, period }: { totals: Totals; period: Period }) {
   const { t, formatMoney } = useLocalization();
@@ -47,6 +47,12 @@ export function TotalCards({ totals, period }: { totals: Totals; period: Period 
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  card: { flexGrow: 1, width: '100%', justifyContent: 'space-between', gap: SPACING.xs },
+  card: {
+    flexGrow: 1,
+    width: '100%',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    paddingEnd: SPACING.md,
+  },
   halfWidth: { width: '40%' },
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRead } from '../../hooks/useRead';
+import { joinDetails } from '../../i18n/textDirection';
 import { findJobListItem } from '../../ledger/jobs/choices';
 import { SelectInput } from '../../ui/fields/SelectInput';
-import { joinDetails } from '../../ui/ListRow';
 import { JobPicker } from '../pickers/JobPicker';
 
 interface DefaultJobInputProps {

@@ -1,15 +1,17 @@
 import { useLocalization } from '../../hooks/contexts';
 import { describeProblemCause, getColumnName } from '../../i18n/importText';
+import { joinDetails } from '../../i18n/textDirection';
 import type { ClientValues } from '../../ledger/clients/form';
 import type { ImportedEntry } from '../../ledger/import/entries/rowParser';
 import type { ParsedRow } from '../../ledger/import/parseRows';
 import type { ImportProblem } from '../../ledger/import/problems';
 import type { ImportTable } from '../../ledger/import/readTables';
 import { AmountText } from '../../ui/AmountText';
-import { joinDetails, ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
 import { negateMinor } from '../../values/money';
 import { ENTRY_ICONS } from '../shared/EntryRow';
+import { getRefundLabel } from '../shared/refundText';
 import { truncateCellText } from './truncateCellText';
 
 export type PreviewItem = ImportProblem | ParsedRow<ClientValues | ImportedEntry>;
@@ -46,7 +48,7 @@ function ImportedEntryRow({ entry }: { entry: ImportedEntry }) {
       subtitle={joinDetails([
         formatDay(entry.date),
         title && typeName,
-        entry.isRefund && t('entries.refund'),
+        entry.isRefund && getRefundLabel(t, entry.type),
         entry.job ?? entry.project,
         entry.client,
       ])}

@@ -1,3 +1,4 @@
+import { setPhotoPermission } from '../support/devControls';
 import { NAMES } from './ledgers';
 
 async function visitEmptyTabs(tour) {
@@ -44,6 +45,14 @@ async function createFirstJob(tour) {
   await tour.visitView('photos-empty', 'photos.empty');
 }
 
+async function visitDeniedPermission(tour) {
+  await setPhotoPermission(tour.app.page, false);
+  await tour.pressControl('photos.add');
+  await tour.visitView('photo-editor-empty', 'photos.referenceLabelHint');
+  await tour.pressControl('photos.source.camera');
+  await tour.visitDialog('permission-dialog', 'photos.denied.message');
+}
+
 /** Starts on a new install, and shows the empty state of every list. */
 export async function tourFirstLaunch(tour) {
   await tour.app.page.goto('/');
@@ -52,4 +61,5 @@ export async function tourFirstLaunch(tour) {
   await visitEmptyTabs(tour);
   await createFirstClient(tour);
   await createFirstJob(tour);
+  await visitDeniedPermission(tour);
 }

@@ -1,6 +1,7 @@
+import { setStoreMode } from '../support/devControls';
 const IMPORT_CSV = `Date,Description,Amount
-2027-01-05,Solder,-12.40
-2027-01-06,Van hire,-85.00
+05/01/2026,Solder,-12.40
+06/01/2026,Van hire,-85.00
 yesterday,Parking,-4.00`;
 
 const OPTION_DIALOGS = {
@@ -30,6 +31,8 @@ async function visitImport(tour) {
   await tour.visitView('import', 'importing.previewFirst');
   await tour.pressControl('entries.title', 'radio');
   await tour.chooseFile('importing.chooseFile', 'bank.csv', IMPORT_CSV);
+  await tour.visitView('import-question', 'importing.answerApplies');
+  await tour.app.getByRole('radio').first().click();
   await tour.visitView('import-preview', 'importing.willAdd');
   await tour.pressRow('importing.columns');
   await tour.pressControl('importing.tabs.newRows', 'tab');
@@ -40,9 +43,27 @@ async function visitImport(tour) {
   await tour.goBack();
 }
 
+/** Runs in the page. File access waits until `window.resumeFileAccess()`, so a task stays open. */
+function suspendFileAccess() {
+  const directory = navigator.storage.getDirectory();
+  const resumed = new Promise((resolve) => (window.resumeFileAccess = resolve));
+  navigator.storage.getDirectory = () => resumed.then(() => directory);
+}
+
+async function visitOfflinePaywall(tour) {
+  await setStoreMode(tour.app.page, 'offline');
+  await tour.pressControl('plan.upgrade');
+  await tour.visitView('paywall-offline', 'store.outcomes.unavailable');
+  await tour.pressControl('common.close');
+}
+
 async function visitBackup(tour, backupBytes) {
   await tour.pressRow('settings.backUp');
   await tour.visitView('backup', 'backupCounts.projects');
+  await tour.app.page.evaluate(suspendFileAccess);
+  await tour.pressControl('backup.action');
+  await tour.visitView('progress-dialog', 'backup.progress');
+  await tour.app.page.evaluate(() => window.resumeFileAccess());
   await tour.goBack();
   await tour.pressControl('settings.deleteAllData');
   await tour.visitView('delete-all', 'backupCounts.projects');
@@ -64,6 +85,7 @@ export async function tourSettings(tour, seedLedger) {
   await tour.openTab('Settings');
   await tour.visitView('settings', 'plan.records.photo');
   await visitPreferences(tour);
+  await visitOfflinePaywall(tour);
   await visitImport(tour);
   await visitBackup(tour, backupBytes);
 }
