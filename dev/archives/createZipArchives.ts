@@ -1,4 +1,3 @@
-import { BlobReader, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import type { ArchivePort } from '../../src/ports/archives';
 import { splitPath, type FilePort } from '../../src/ports/files';
 import { throwIfAborted, type TaskOptions } from '../../src/values/task';
@@ -13,6 +12,9 @@ interface SourceFile {
   path: string;
   entryPath: string;
 }
+
+// Loaded on first use, which keeps it out of the preview's start-up.
+const loadZipLibrary = () => import('@zip.js/zip.js');
 
 const CODEC_OPTIONS = { useWebWorkers: false };
 const UNSAFE_ENTRY_PATH = /^[/\\]|(^|[/\\])\.\.([/\\]|$)/;
@@ -44,12 +46,14 @@ async function processItems<Item>(
 /** ArchivePort on zip.js, for the browser and for Node. Memory use is independent of file size. */
 export function createZipArchives(files: FilePort, streams: FileStreams): ArchivePort {
   async function readEntries(zipPath: string) {
+    const { BlobReader, ZipReader } = await loadZipLibrary();
     const reader = new ZipReader(new BlobReader(await streams.openBlob(zipPath)), CODEC_OPTIONS);
     return reader.getEntries({ filenameValidation: 'tolerant' });
   }
 
   return {
     async createZip(sourceDirectories, zipPath, options = {}) {
+      const { BlobReader, ZipWriter } = await loadZipLibrary();
       const sourceFiles = await Promise.all(
         sourceDirectories.map((directory) => listSourceFiles(files, directory)),
       );

@@ -5,26 +5,23 @@ export async function uploadDirectory(page, sourceDirectory) {
   const paths = readdirSync(sourceDirectory, { recursive: true }).filter((path) =>
     statSync(`${sourceDirectory}/${path}`).isFile(),
   );
-  await page.route('**/upload/**', (route) => {
-    const path = new URL(route.request().url()).pathname.replace('/upload/', '');
-    return route.fulfill(
-      path
-        ? { path: `${sourceDirectory}/${path}` }
-        : { contentType: 'text/html', body: '<link rel="icon" href="data:,">' },
-    );
-  });
-  await page.goto('/upload/');
-  await page.evaluate(async (filePaths) => {
-    for (const path of filePaths) {
+  const body = '<link rel="icon" href="data:,"><input type="file" multiple>';
+  await page.route('**/upload', (route) => route.fulfill({ contentType: 'text/html', body }));
+  await page.goto('/upload');
+  // A file input has no size limit; a routed response of over 100 MB closes the browser.
+  const fileInput = page.locator('input');
+  await fileInput.setInputFiles(paths.map((path) => `${sourceDirectory}/${path}`));
+  await fileInput.evaluate(async ({ files }, filePaths) => {
+    for (const [index, path] of filePaths.entries()) {
       const segments = path.split('/');
       let directory = await navigator.storage.getDirectory();
       for (const name of segments.slice(0, -1))
         directory = await directory.getDirectoryHandle(name, { create: true });
       const file = await directory.getFileHandle(segments.at(-1), { create: true });
-      await (await fetch(path)).body.pipeTo(await file.createWritable());
+      await files[index].stream().pipeTo(await file.createWritable());
     }
   }, paths);
-  await page.unroute('**/upload/**');
+  await page.unroute('**/upload');
 }
 
 /** Returns the path of every file that the app has stored. */
