@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { isInList } from '../../db/expressions';
 import { jobs } from '../../db/schema';
 import type { Day } from '../../values/day';
@@ -31,10 +31,12 @@ const CLIENTS_PER_BATCH = 25;
 
 /** Orders the clients that may owe by `earliestDate`, which none of their debts can precede. */
 function listCandidateClients({ db }: ReadContext, asOf: Day | null) {
+  // The unary plus rules out jobs_by_balance, which is not covering.
+  const isOwingNow = sql`+${jobs.balanceMinor} > 0`;
   return db
     .select({ id: jobs.clientId, earliestDate: sql<Day>`min(${jobs.firstEntryDate})` })
     .from(jobs)
-    .where(mayHaveBalance(asOf))
+    .where(and(mayHaveBalance(asOf), asOf === null ? isOwingNow : undefined))
     .groupBy(jobs.clientId)
     .orderBy(({ earliestDate }) => earliestDate);
 }

@@ -2,7 +2,7 @@ import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { isWithinRange } from '../../db/expressions';
 import { entries, jobs } from '../../db/schema';
 import type { Day } from '../../values/day';
-import { toMinor, type Minor } from '../../values/money';
+import { negateMinor, toMinor, type Minor } from '../../values/money';
 import type { DayRange } from '../../values/period';
 import type { ReadContext } from '../context';
 import { selectJobBalances } from './balances';
@@ -13,6 +13,14 @@ export interface JobDebt {
   clientId: string;
   balance: Minor;
   unpaidDebits: Debit[];
+}
+
+type DebitRow = [date: Day, signedMinor: Minor];
+
+function toDebit([date, signedMinor]: DebitRow): Debit {
+  return signedMinor > 0
+    ? { date, amount: signedMinor, type: 'income' }
+    : { date, amount: negateMinor(signedMinor), type: 'payment' };
 }
 
 function isDebitOfJob(jobId: SQLWrapper, range: DayRange): SQL | undefined {
@@ -29,10 +37,9 @@ export function hasDebitBetween(from: Day, to: Day | null): SQL {
     and exists (select 1 from ${entries} where ${isDebitOfJob(jobs.id, { from, to })}))`;
 }
 
-/** Returns a subquery on job_balances for the job's Debit objects, as a JSON array. */
+/** Returns a subquery on job_balances for the job's debits, as a JSON array of DebitRow. */
 function selectDebitsJson(asOf: Day | null): SQL<string> {
-  return sql`(select json_group_array(json_object(
-      'date', ${entries.date}, 'amount', abs(${entries.signedMinor}), 'type', ${entries.type}))
+  return sql`(select json_group_array(json_array(${entries.date}, ${entries.signedMinor}))
     from ${entries} where ${isDebitOfJob(sql`job_balances.id`, { from: null, to: asOf })})`;
 }
 
@@ -55,6 +62,6 @@ export async function listJobDebts(
     jobSequence,
     clientId,
     balance,
-    unpaidDebits: findUnpaidDebits(balance, JSON.parse(debitsJson) as Debit[]),
+    unpaidDebits: findUnpaidDebits(balance, (JSON.parse(debitsJson) as DebitRow[]).map(toDebit)),
   }));
 }
