@@ -1,5 +1,10 @@
 import { useContext } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 import { orientText } from '../i18n/textDirection';
 import { MaxFontScaleContext } from './fontScale';
 import { IS_RTL, LAYOUT_DIRECTION } from './layoutDirection';
@@ -38,6 +43,7 @@ export function Text({
       {...props}
       style={[
         fonts[variant],
+        styles.startAligned,
         IS_RTL ? styles.rightToLeft : styles.leftToRight,
         { color: colors[TONE_COLORS[tone]] },
         style,
@@ -49,6 +55,8 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  // Both phones mirror 'left' with the layout, whatever the script of the text.
+  startAligned: { textAlign: Platform.select({ native: 'left' }) },
   leftToRight: { writingDirection: 'ltr' },
   // Letter spacing would separate the joined letters of Arabic script.
   rightToLeft: { writingDirection: 'rtl', letterSpacing: 0 },

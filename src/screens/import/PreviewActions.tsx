@@ -32,7 +32,7 @@ export function PreviewActions({
 
   return (
     <View style={layout.wrapRow}>
-      <Button label={t('common.cancel')} onPress={onCancel} />
+      <Button label={t('common.cancel')} style={layout.grow} onPress={onCancel} />
       <Button
         mode="filled"
         label={isDisabled ? t('importing.title') : mainAction.label}

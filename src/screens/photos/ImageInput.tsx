@@ -57,7 +57,7 @@ export function ImageInput({ label, image, checksLimit, onChange }: ImageInputPr
   }
 
   return (
-    <FieldFrame label={label}>
+    <FieldFrame isGroup label={label}>
       <View role="group" aria-label={label} style={layout.wrapRow}>
         {image.kind === 'none' ? (
           SOURCES.map(({ source, icon }) => (

@@ -24,7 +24,7 @@ export function ChoiceInput<Value extends string>({
   const selectedStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.outline };
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame isGroup {...frameProps}>
       <View role="radiogroup" aria-label={frameProps.label} style={styles.group}>
         {options.map((option) => {
           const isSelected = option.value === value;

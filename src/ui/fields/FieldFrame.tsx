@@ -11,16 +11,17 @@ export interface FieldFrameProps {
   error?: string;
 }
 
-export function FieldFrame({
-  label,
-  hint,
-  error,
-  children,
-}: FieldFrameProps & { children: ReactNode }) {
+interface FieldLayoutProps extends FieldFrameProps {
+  /** Exposes the label to screen readers. A single control has it in its own name instead. */
+  isGroup?: boolean;
+  children: ReactNode;
+}
+
+export function FieldFrame({ label, hint, error, isGroup, children }: FieldLayoutProps) {
   useAnnouncement(error);
   return (
     <View style={styles.frame}>
-      <Text aria-hidden variant="labelLarge" tone={error ? 'error' : 'muted'}>
+      <Text aria-hidden={!isGroup} variant="labelLarge" tone={error ? 'error' : 'muted'}>
         {label}
       </Text>
       {children}
