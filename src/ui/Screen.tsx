@@ -63,7 +63,9 @@ export function Screen({
         </View>
         <PinnedContent>
           <MessageBar hidesUndo={hidesUndo} />
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>{footer}</View>
+          )}
         </PinnedContent>
       </SafeAreaView>
     </KeyboardSafeView>
@@ -72,5 +74,10 @@ export function Screen({
 
 const styles = StyleSheet.create({
   floatingAction: { position: 'absolute', end: SPACING.lg, bottom: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm, gap: SPACING.sm },
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    gap: SPACING.sm,
+  },
 });

@@ -38,3 +38,12 @@ test('a limit that is reached on saving opens the Paywall and keeps the form', a
 
   await expect(app.getByRole('button', 'Payments received €80.00')).toBeVisible();
 });
+
+test('a negative amount points to the Refund option', async ({ app }) => {
+  await openNewEntry(app, 'Expense');
+  await app.fillField('Amount', '-12');
+
+  await app.pressButton('Save');
+
+  await expect(app.getByText('For money back, tick Refund')).toBeVisible();
+});

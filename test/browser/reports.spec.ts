@@ -59,3 +59,20 @@ test('a category of the Advanced summary opens its entries', async ({ app }) => 
   await expect(app.getByRole('button', 'Remove filter: Parts')).toBeVisible();
   await app.expectTotals({ Income: '€0.00', Materials: '€120.00' });
 });
+
+test('Who owes me for a past period offers only the debt of that date as a payment', async ({
+  app,
+}) => {
+  await app.openWithLedger(async (ledger) => {
+    const jobId = await addJob(ledger);
+    await addEntry(ledger, { jobId, type: 'income', amount: '100', date: '2026-12-10' });
+    await addEntry(ledger, { jobId, type: 'income', amount: '40' });
+  });
+  await app.pressButton(/^December 2026/);
+  await expect(app.getByRole('button', /^Outstanding on 31\/12\/2026/)).toBeVisible();
+  await app.pressButton('Who owes me');
+
+  await app.pressButton(/^Record payment/);
+
+  await expect(app.getByRole('textbox', 'Amount')).toHaveValue('100.00');
+});

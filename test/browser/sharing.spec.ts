@@ -109,3 +109,16 @@ test('a PDF statement prints the business details and the client name as typed',
   await expect(statementPage.getByRole('row', { name: 'Balance due €40.00' })).toBeVisible();
   await expect(statementPage.getByText('For record keeping only')).toBeVisible();
 });
+
+test('a message shows while Undo is on offer', async ({ app }) => {
+  await app.openWithLedger((ledger) => addClient(ledger));
+  await app.openClient('Anna Rossi');
+  await app.pressButton('Delete client');
+  await app.pressButton('Delete');
+  await app.openTab('Dashboard');
+  await app.pressButton('Export');
+
+  await app.pressButton('Share');
+
+  await expect(app.getByRole('status')).toContainText(['Nothing to export', 'Client deleted']);
+});

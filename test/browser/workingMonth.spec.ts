@@ -120,6 +120,7 @@ test('working month: the Dashboard, Who owes me, statement and CSV agree', async
   await test.step('check the statement of the client who received the job', async () => {
     await app.pressButton('Back');
     await app.openClient('Bruno Verdi');
+    await app.expectTotals({ 'Owed to you': '€120.00', 'Paid in advance': '€500.00' });
     await app.pressButton('Send statement');
     await app.pressButton('Period: All time');
     await app.selectRadio(/^This month/);

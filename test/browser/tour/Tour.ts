@@ -88,7 +88,7 @@ export class Tour {
     return this.getByKey('button', 'common.back').press('Enter');
   }
 
-  /** The language must have the direction that the tour was created with. */
+  /** The layout keeps the direction that the tour was created with. */
   async switchLanguage({ tag, nativeName }) {
     await this.openTab('Settings');
     await this.pressRow('settings.language');

@@ -6,7 +6,7 @@ import { addClient, addEntry, addJob, addProject } from '../../support/records';
 
 /** The routes find these records by the start of their names. */
 export const NAMES = {
-  client: 'Abbey Guesthouse',
+  client: 'Abbey Hotel',
   project: 'East wing',
   job: 'Replace stop valves',
   entry: 'Brass valve',

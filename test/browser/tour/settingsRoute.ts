@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../../../src/i18n/languages';
 import { setStoreMode } from '../support/devControls';
 const IMPORT_CSV = `Date,Description,Amount
 05/01/2026,Solder,-12.40
@@ -78,6 +79,13 @@ async function visitBackup(tour, backupBytes) {
   await tour.visitView('replaced-data', 'replacedData.explanation');
   await tour.pressControl('replacedData.bringBack');
   await tour.visitDialog('bring-back-dialog');
+  await tour.goBack();
+}
+
+async function visitRestartDialog(tour) {
+  const { direction } = LANGUAGES.find(({ tag }) => tag === tour.language);
+  await tour.switchLanguage(LANGUAGES.find((language) => language.direction !== direction));
+  await tour.visitDialog('restart-dialog', 'restart.message');
 }
 
 export async function tourSettings(tour, seedLedger) {
@@ -88,4 +96,5 @@ export async function tourSettings(tour, seedLedger) {
   await visitOfflinePaywall(tour);
   await visitImport(tour);
   await visitBackup(tour, backupBytes);
+  await visitRestartDialog(tour);
 }
