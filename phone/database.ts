@@ -1,6 +1,16 @@
-import { openAsync } from '@op-engineering/op-sqlite';
+import { openAsync, type DB } from '@op-engineering/op-sqlite';
 import type { DatabasePort } from '../src/ports/database';
 import { splitPath } from '../src/ports/files';
+
+/**
+ * op-sqlite calls sqlite3_interrupt before it closes, which aborts SQLite's final checkpoint. Without
+ * an explicit checkpoint, committed transactions would exist only in the write-ahead log.
+ */
+async function closeDatabase(database: DB): Promise<void> {
+  // A failed checkpoint loses nothing: the log remains, and the next open recovers it.
+  await database.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
+  await database.closeAsync();
+}
 
 export const phoneDatabase: DatabasePort = {
   async openClient(path) {
@@ -10,7 +20,7 @@ export const phoneDatabase: DatabasePort = {
     return {
       execute: (sql, params = []) => database.execute(sql, params),
       executeRaw: (sql, params = []) => database.executeRaw(sql, params),
-      close: () => database.closeAsync(),
+      close: () => closeDatabase(database),
     };
   },
 };

@@ -35,6 +35,13 @@ describe.each(PLATFORMS)('DatabasePort on %s', (platform) => {
     await expect(client.execute('select * from missing')).rejects.toThrow('no such table');
   });
 
+  test('close leaves no write-ahead log', async () => {
+    await client.execute('pragma journal_mode = wal');
+    await client.execute('delete from items');
+    await client.close();
+    expect(await ports.files.exists(`${path}-wal`)).toBe(false);
+  });
+
   test('close rolls back an open transaction', async () => {
     await client.execute('begin');
     await client.execute('delete from items');
