@@ -20,6 +20,17 @@ test("a dependency's own dev directory is accepted", () => {
   expect(findBundleViolations({ modulePaths, bytecodeByteCount: 1 })).toEqual([]);
 });
 
+test('two builds of react-hook-form are rejected', () => {
+  const modulePaths = [
+    'node_modules/react-hook-form/dist/index.esm.mjs',
+    'node_modules/react-hook-form/dist/index.cjs.js',
+  ];
+
+  const violations = findBundleViolations({ modulePaths, bytecodeByteCount: 1 });
+
+  expect(violations).toEqual([expect.stringContaining('Duplicate react-hook-form')]);
+});
+
 test('bytecode above the limit is rejected', () => {
   const violations = findBundleViolations({
     modulePaths: [],
