@@ -33,11 +33,13 @@ const CLIENTS_PER_BATCH = 25;
 function listCandidateClients({ db }: ReadContext, asOf: Day | null) {
   // The unary plus rules out jobs_by_balance, which is not covering.
   const isOwingNow = sql`+${jobs.balanceMinor} > 0`;
+  // For a past date it rules out jobs_by_client, which would read the whole table in random order.
+  const groupKey = asOf === null ? jobs.clientId : sql`+${jobs.clientId}`;
   return db
     .select({ id: jobs.clientId, earliestDate: sql<Day>`min(${jobs.firstEntryDate})` })
     .from(jobs)
     .where(and(mayHaveBalance(asOf), asOf === null ? isOwingNow : undefined))
-    .groupBy(jobs.clientId)
+    .groupBy(groupKey)
     .orderBy(({ earliestDate }) => earliestDate);
 }
 
