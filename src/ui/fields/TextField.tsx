@@ -24,11 +24,12 @@ export function TextField<Form extends FieldValues>({
   label,
   hint,
   errorTexts,
+  selectTextOnFocus,
   style,
   ...inputProps
 }: TextFieldProps<Form>) {
   const { colors } = useAppTheme();
-  const { value, setValue, inputRef, error } = useField<Form, string>({
+  const { value, setValue, inputRef, isDirty, error } = useField<Form, string>({
     control,
     name,
     errorTexts,
@@ -43,6 +44,8 @@ export function TextField<Form extends FieldValues>({
         accessibilityHint={error || hint}
         autoComplete="off"
         disableFullscreenUI
+        // Android also selects on a later layout pass, and the next digit would replace those typed.
+        selectTextOnFocus={selectTextOnFocus && !isDirty && value !== ''}
         value={value}
         onChangeText={setValue}
         error={Boolean(error)}

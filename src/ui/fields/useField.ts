@@ -36,6 +36,7 @@ export function useField<Form extends FieldValues, Value>({
     value: field.value as Value,
     setValue: (value: Value) => field.onChange(value),
     inputRef: field.ref,
+    isDirty: fieldState.isDirty,
     error: fieldState.error?.message && translateMessage(fieldState.error.message),
   };
 }
