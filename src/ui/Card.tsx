@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { RADIUS, SPACING, useAppTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -15,24 +16,24 @@ interface CardProps {
 
 export function Card({ label, isList, onPress, style, children }: CardProps) {
   const { colors } = useAppTheme();
-  const cardStyle = [
-    styles.card,
-    !isList && styles.padded,
-    { backgroundColor: colors.surface },
-    style,
-  ];
+  const surfaceStyle = [styles.surface, { backgroundColor: colors.surface }];
+  const contentStyle = [isList ? styles.listContent : styles.paddedContent, style];
+  // Paper's pressable card has no accessibility role.
   return onPress ? (
-    <Touchable aria-label={label} onPress={onPress} style={cardStyle}>
+    <Touchable aria-label={label} onPress={onPress} style={[surfaceStyle, contentStyle]}>
       {children}
     </Touchable>
   ) : (
-    <View role={label ? 'group' : undefined} aria-label={label} style={cardStyle}>
-      {children}
-    </View>
+    <PaperCard mode="contained" style={surfaceStyle}>
+      <PaperCard.Content role={label ? 'group' : undefined} aria-label={label} style={contentStyle}>
+        {children}
+      </PaperCard.Content>
+    </PaperCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, justifyContent: 'flex-start' },
-  padded: { padding: SPACING.lg, gap: SPACING.sm },
+  surface: { borderRadius: RADIUS.card },
+  listContent: { paddingHorizontal: 0, paddingVertical: 0 },
+  paddedContent: { padding: SPACING.lg, gap: SPACING.sm, justifyContent: 'flex-start' },
 });

@@ -29,12 +29,6 @@ export function toLocalDay(instant: Date): Day {
   return createDay(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }
 
-/** Returns local noon, because some time zones skip midnight when DST starts. */
-export function toLocalDate(day: Day): Date {
-  const { year, month, dayOfMonth } = splitDay(day);
-  return new Date(year, month - 1, dayOfMonth, 12);
-}
-
 export function addDays(day: Day, dayCount: number): Day {
   const { year, month, dayOfMonth } = splitDay(day);
   return createDay(year, month, dayOfMonth + dayCount);

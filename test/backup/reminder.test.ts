@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { saveBackup } from '../../src/ledger/backup/saveBackup';
 import { dismissBackupReminder, isBackupReminderDue } from '../../src/ledger/backup/status';
-import { addDays, toLocalDate } from '../../src/values/day';
+import { addDays } from '../../src/values/day';
 import { TEST_TODAY } from '../support/nodePorts';
 import { addClient } from '../support/records';
 import { createTestLedger } from '../support/testLedger';
@@ -10,7 +10,7 @@ import { createTestLedger } from '../support/testLedger';
 async function createReminderLedger() {
   const { ledger, ports } = await createTestLedger();
   const setDay = (dayCount) =>
-    ports.device.setCurrentTime(toLocalDate(addDays(TEST_TODAY, dayCount)));
+    ports.device.setCurrentTime(`${addDays(TEST_TODAY, dayCount)}T12:00:00`);
   function isDueOnDay(dayCount) {
     setDay(dayCount);
     return ledger.read(isBackupReminderDue);

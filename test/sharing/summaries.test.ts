@@ -93,7 +93,7 @@ describe('a period summary', () => {
 
     const { text } = await preparePeriodSummary(JANUARY);
 
-    expect(text).toContain('31/01/2027: €0.00\nOwed: €40.00\nPaid in advance: €40.00');
+    expect(text).toContain('31/01/2027: €0.00\nOwed to you: €40.00\nPaid in advance: €40.00');
   });
 
   test('for Pro shows a dash as the margin % of a period without income', async () => {

@@ -37,7 +37,7 @@ export function DashboardScreen() {
         },
         {
           icon: 'file-export-outline',
-          label: t('dashboard.export'),
+          label: t('export.title'),
           onPress: () => navigation.navigate('Export', { period }),
         },
       ]}
@@ -53,12 +53,12 @@ export function DashboardScreen() {
             <OutstandingCard dashboard={dashboard} />
             <TotalCards totals={dashboard.totals} period={period} />
             <BackupReminder />
+            <OpenWorkCard dashboard={dashboard} />
             <DashboardChart
               period={chartPeriod}
               selectedRange={dashboard.range}
               onSelectRange={selectChartRange}
             />
-            <OpenWorkCard dashboard={dashboard} />
             <AdvancedSummaryCard period={period} />
           </ScrollContent>
         )}

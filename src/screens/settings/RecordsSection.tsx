@@ -33,7 +33,7 @@ export function RecordsSection() {
       />
       <ListRow
         icon="tray-arrow-up"
-        title={t('settings.export')}
+        title={t('export.title')}
         onPress={() => navigation.navigate('Export', {})}
       />
       <ListRow

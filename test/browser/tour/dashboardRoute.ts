@@ -32,7 +32,7 @@ async function visitReports(tour) {
   await tour.pressControl('common.shareSummary');
   await tour.visitView('period-summary', 'common.recordKeepingOnly');
   await tour.goBack();
-  await tour.pressControl('dashboard.export');
+  await tour.pressControl('export.title');
   await tour.visitView('export', 'export.semicolons');
   await tour.goBack();
 }
