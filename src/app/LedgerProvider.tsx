@@ -11,10 +11,8 @@ import type { ReadContext } from '../ledger/context';
 import type { Ledger } from '../ledger/Ledger';
 import { getEntitlement } from '../ledger/plan/rules';
 import { getSettings } from '../ledger/settings/queries';
-import { CollationSync } from './CollationSync';
 import { LocalizationProvider } from './LocalizationProvider';
 import { useCurrentDay } from './useCurrentDay';
-import { useEntitlementSync } from './useEntitlementSync';
 
 async function getGlobalState(context: ReadContext) {
   return { settings: await getSettings(context), entitlement: await getEntitlement(context) };
@@ -35,7 +33,6 @@ export function LedgerProvider({ ledger, children }: { ledger: Ledger; children:
     () => ledger.addListener('commit', () => void refreshLedgerQueries(queryClient)),
     [ledger, queryClient],
   );
-  useEntitlementSync(ledger);
 
   if (!data) return null;
   return (
@@ -43,10 +40,7 @@ export function LedgerProvider({ ledger, children }: { ledger: Ledger; children:
       <SettingsContext value={data.settings}>
         <EntitlementContext value={data.entitlement}>
           <TodayContext value={today}>
-            <LocalizationProvider settings={data.settings}>
-              <CollationSync />
-              {children}
-            </LocalizationProvider>
+            <LocalizationProvider settings={data.settings}>{children}</LocalizationProvider>
           </TodayContext>
         </EntitlementContext>
       </SettingsContext>

@@ -11,12 +11,21 @@ import { sweepStorage } from '../ledger/storage/sweep';
 import { LedgerProvider } from './LedgerProvider';
 import { NavigationRoot } from './NavigationRoot';
 import { StackNavigator } from './StackNavigator';
+import { useCollationSync } from './useCollationSync';
+import { useEntitlementSync } from './useEntitlementSync';
 
 /** Mounted after the navigator, so the first screen's reads are queued ahead of the sweep. */
 function StorageSweeper() {
   const ledger = useLedger();
   const ports = usePorts();
   useEffect(() => void sweepStorage(ledger, ports), [ledger, ports]);
+  return null;
+}
+
+/** Mounted after the navigator, so that its writes are queued behind the first screen's reads. */
+function MetadataSync() {
+  useCollationSync();
+  useEntitlementSync();
   return null;
 }
 
@@ -57,6 +66,7 @@ export function LedgerSession({ ledger }: { ledger: Ledger }) {
     <LedgerProvider key={switchCount} ledger={ledger}>
       <NavigationRoot>
         <StackNavigator />
+        <MetadataSync />
         {switchCount === 0 ? <StorageSweeper /> : <SwitchMessage />}
       </NavigationRoot>
     </LedgerProvider>

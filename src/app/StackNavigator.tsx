@@ -41,11 +41,11 @@ export function StackNavigator() {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
-      {Object.entries(SCREENS).map(([name, component]) => (
+      {Object.entries(SCREENS).map(([name, getComponent]) => (
         <Stack.Screen
           key={name}
           name={name as keyof StackParams}
-          component={component as ComponentType}
+          getComponent={getComponent as () => ComponentType}
         />
       ))}
     </Stack.Navigator>

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
@@ -18,8 +19,10 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Settings: 'cog-outline',
 };
 
+type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
 /** Each tab is as wide as its label needs; equal widths would clip long translations at 320 dp. */
-export function TabBar({ state, navigation }: BottomTabBarProps) {
+export const TabBar = memo(function TabBar({ state, navigation }: TabBarProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
@@ -64,7 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       </View>
     </SafeAreaView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },

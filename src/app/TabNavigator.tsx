@@ -17,13 +17,13 @@ export function TabNavigator() {
     <Tabs.Navigator
       screenLayout={renderScreenErrorBoundary}
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
     >
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} />
-      <Tabs.Screen name="Jobs" component={JobsScreen} />
-      <Tabs.Screen name="Clients" component={ClientsScreen} />
-      <Tabs.Screen name="Search" component={SearchScreen} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} />
+      <Tabs.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+      <Tabs.Screen name="Jobs" getComponent={() => JobsScreen} />
+      <Tabs.Screen name="Clients" getComponent={() => ClientsScreen} />
+      <Tabs.Screen name="Search" getComponent={() => SearchScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,11 +1,11 @@
 import { useCallback, useEffect } from 'react';
-import { usePorts } from '../hooks/contexts';
+import { useLedger, usePorts } from '../hooks/contexts';
 import { useAppForeground } from '../hooks/useAppForeground';
-import type { Ledger } from '../ledger/Ledger';
 import { refreshEntitlement, subscribeToStore } from '../ledger/plan/store';
 
 /** Listens to the store, and queries it at launch and on each return to the app. */
-export function useEntitlementSync(ledger: Ledger): void {
+export function useEntitlementSync(): void {
+  const ledger = useLedger();
   const { purchases } = usePorts();
 
   useEffect(() => {

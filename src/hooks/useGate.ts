@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError } from '../i18n/errorText';
 import { isActionAllowed, type GatedAction } from '../ledger/plan/rules';
 import { useStackNavigation } from '../navigation/routes';
-import { useLedger } from './contexts';
+import { useEntitlement, useLedger } from './contexts';
 import { useFeedback } from './useFeedback';
 
 interface GateRequest {
@@ -18,6 +18,7 @@ interface GateRequest {
  */
 export function useGate() {
   const ledger = useLedger();
+  const { isPro } = useEntitlement();
   const navigation = useStackNavigation();
   const { t } = useTranslation();
   const { showError } = useFeedback();
@@ -41,6 +42,7 @@ export function useGate() {
   );
 
   return (action: GatedAction, proceed: () => void): void => {
+    if (isPro) return proceed();
     checkRequest({ action, proceed }, () => {
       blockedRequest.current = { action, proceed };
       navigation.navigate('Paywall', { blockedAction: action });

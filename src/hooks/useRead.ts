@@ -7,6 +7,8 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useId, useMemo } from 'react';
 import type { PageRequest, Query } from '../ledger/context';
+import type { Ledger } from '../ledger/Ledger';
+import { throwIfAborted } from '../values/task';
 import { useLedger, useToday } from './contexts';
 import { LEDGER_QUERY_KEY, refetchStaleQueries } from './queryCache';
 
@@ -33,6 +35,19 @@ function useQueryOptions(query: unknown, input: unknown, mode: 'single' | 'paged
   };
 }
 
+/** Skips a read that became obsolete in the ledger's queue, as when its screen has closed. */
+function readUnlessAborted<Input, Data>(
+  ledger: Ledger,
+  query: Query<Input, Data>,
+  input: Input,
+  signal: AbortSignal,
+): Promise<Data> {
+  return ledger.read((context) => {
+    throwIfAborted(signal);
+    return query(context, input);
+  });
+}
+
 export interface ReadResult<Data> {
   /** Undefined until the first load. After `input` changes, the previous result until the next. */
   data: Data | undefined;
@@ -48,7 +63,7 @@ export function useRead<Input, Data>(
   const ledger = useLedger();
   const { data, error, refetch } = useQuery({
     ...useQueryOptions(query, input, 'single'),
-    queryFn: () => ledger.read(query, input),
+    queryFn: ({ signal }) => readUnlessAborted(ledger, query, input, signal),
   });
   return { data, error, reload: () => void refetch() };
 }
@@ -80,8 +95,10 @@ export function usePagedRead<Input extends PageRequest, Row>(
   const ledger = useLedger();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...useQueryOptions(query, input, 'paged'),
-    queryFn: ({ pageParam }) =>
-      ledger.read(query, { ...input, offset: pageParam, limit: PAGE_SIZE } as Input),
+    queryFn: ({ pageParam, signal }) => {
+      const pageInput = { ...input, offset: pageParam, limit: PAGE_SIZE } as Input;
+      return readUnlessAborted(ledger, query, pageInput, signal);
+    },
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
       lastPage.length === PAGE_SIZE ? lastOffset + PAGE_SIZE : undefined,

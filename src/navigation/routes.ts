@@ -62,7 +62,10 @@ export type StackParams = {
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
-export type ScreenRegistry = { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
+/** Getters, because Metro's inline requires evaluate a module when its export is first read. */
+export type ScreenRegistry = {
+  [Name in keyof StackParams]?: () => ComponentType<ScreenProps<Name>>;
+};
 
 export function useStackNavigation() {
   return useNavigation<NativeStackNavigationProp<StackParams>>();

@@ -18,6 +18,8 @@ interface PagedListProps<Row> extends Pick<
 
 // How far beyond the viewport rows are mounted, in dp.
 const DRAW_DISTANCE = 250;
+// The default of 2 takes a render and a layout pass for every two rows of the first viewport.
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
 // Otherwise a row inserted at the top would land above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -49,6 +51,7 @@ export function PagedList<Row extends { id: string }>({
           ListEmptyComponent={emptyState}
           ItemSeparatorComponent={RowSeparator}
           drawDistance={DRAW_DISTANCE}
+          overrideProps={FIRST_RENDER_OPTIONS}
           onEndReached={result.loadNextPage}
           onEndReachedThreshold={1}
           maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

@@ -8,7 +8,7 @@ import {
 import { orientText } from '../i18n/textDirection';
 import { MaxFontScaleContext } from './fontScale';
 import { IS_RTL, LAYOUT_DIRECTION } from './layoutDirection';
-import { useAppTheme, type AppTheme } from './theme';
+import { lightTheme, useAppTheme, type AppTheme } from './theme';
 
 /** Headings start large, and at the full scale a single word would not fit on a line. */
 const MAX_HEADING_FONT_SCALE = 1.6;
@@ -42,7 +42,7 @@ export function Text({
       maxFontSizeMultiplier={maxFontScale}
       {...props}
       style={[
-        fonts[variant],
+        variantStyles[variant],
         styles.startAligned,
         IS_RTL ? styles.rightToLeft : styles.leftToRight,
         { color: colors[TONE_COLORS[tone]] },
@@ -53,6 +53,9 @@ export function Text({
     </NativeText>
   );
 }
+
+// Both themes have the same fonts.
+const variantStyles = StyleSheet.create({ ...lightTheme.fonts });
 
 const styles = StyleSheet.create({
   // Both phones mirror 'left' with the layout, whatever the script of the text.

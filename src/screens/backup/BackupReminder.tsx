@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLedger } from '../../hooks/contexts';
@@ -12,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { layout } from '../../ui/theme';
 
 /** Renders nothing unless a backup is overdue. */
-export function BackupReminder() {
+export const BackupReminder = memo(function BackupReminder() {
   const { t } = useTranslation();
   const ledger = useLedger();
   const navigation = useStackNavigation();
@@ -39,4 +40,4 @@ export function BackupReminder() {
       </View>
     </Card>
   );
-}
+});

@@ -4,7 +4,7 @@ import { DeleteAllDataScreen } from './DeleteAllDataScreen';
 import { RestoreScreen } from './RestoreScreen';
 
 export const backupScreens: ScreenRegistry = {
-  Backup: BackupScreen,
-  Restore: RestoreScreen,
-  DeleteAllData: DeleteAllDataScreen,
+  Backup: () => BackupScreen,
+  Restore: () => RestoreScreen,
+  DeleteAllData: () => DeleteAllDataScreen,
 };

@@ -3,6 +3,6 @@ import { ClientDetailScreen } from './ClientDetailScreen';
 import { ClientEditorScreen } from './ClientEditorScreen';
 
 export const clientScreens: ScreenRegistry = {
-  ClientDetail: ClientDetailScreen,
-  ClientEditor: ClientEditorScreen,
+  ClientDetail: () => ClientDetailScreen,
+  ClientEditor: () => ClientEditorScreen,
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import { describePeriod, describeRange } from '../../i18n/periodText';
@@ -31,7 +31,7 @@ const SERIES_FILLS: Record<ChartSeries, BarFill> = {
 interface ChartCardProps {
   chart: Chart;
   selectedRange: DayRange;
-  onSelectRange: (range: DayRange) => void;
+  onSelectRange: (unit: Chart['unit'], range: DayRange) => void;
 }
 
 function overlapsRange({ range }: ChartBucket, { from, to }: DayRange): boolean {
@@ -46,7 +46,11 @@ function trimLeadingEmptyBuckets(buckets: ChartBucket[]): ChartBucket[] {
   return buckets.slice(-Math.max(buckets.length - firstDataIndex, MIN_BUCKET_COUNT));
 }
 
-export function ChartCard({ chart, selectedRange, onSelectRange }: ChartCardProps) {
+export const ChartCard = memo(function ChartCard({
+  chart,
+  selectedRange,
+  onSelectRange,
+}: ChartCardProps) {
   const { unit } = chart;
   const buckets = trimLeadingEmptyBuckets(chart.buckets);
   const localization = useLocalization();
@@ -76,7 +80,7 @@ export function ChartCard({ chart, selectedRange, onSelectRange }: ChartCardProp
       accessibleName: joinDetails([describeBucket(bucket), ...amountTexts]),
       bars: CHART_SERIES.map((series) => ({ fill: SERIES_FILLS[series], value: bucket[series] })),
       isSelected: !isEveryBucketSelected && overlapsRange(bucket, selectedRange),
-      onPress: () => onSelectRange(bucket.range),
+      onPress: () => onSelectRange(unit, bucket.range),
     };
   }
 
@@ -98,7 +102,7 @@ export function ChartCard({ chart, selectedRange, onSelectRange }: ChartCardProp
           <ListRow
             key={bucket.range.from}
             title={describeBucket(bucket)}
-            onPress={() => onSelectRange(bucket.range)}
+            onPress={() => onSelectRange(unit, bucket.range)}
           >
             {CHART_SERIES.map((series) => (
               <AmountRow key={series} label={t(`totals.${series}`)} amount={bucket[series]} />
@@ -120,7 +124,7 @@ export function ChartCard({ chart, selectedRange, onSelectRange }: ChartCardProp
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.lg },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { usePeriodRange } from '../../hooks/usePeriodRange';
 import { useRead } from '../../hooks/useRead';
 import { getChart, hasChartData, type Chart } from '../../ledger/reports/chart';
@@ -11,18 +12,17 @@ interface DashboardChartProps {
   onSelectRange: (unit: Chart['unit'], range: DayRange) => void;
 }
 
-/** Reads its own data, so that its arrival does not re-render the rest of the Dashboard. */
+/** Its inputs are deferred, so that the Dashboard's figures are read and painted before the chart. */
 export function DashboardChart({ period, selectedRange, onSelectRange }: DashboardChartProps) {
-  const result = useRead(getChart, usePeriodRange(period));
+  const deferredPeriod = useDeferredValue(period);
+  const deferredRange = useDeferredValue(selectedRange);
+  const result = useRead(getChart, usePeriodRange(deferredPeriod));
+  const deferredChart = useDeferredValue(result.data);
   return (
-    <ReadView result={result}>
+    <ReadView result={{ ...result, data: deferredChart }}>
       {(chart) =>
         hasChartData(chart) && (
-          <ChartCard
-            chart={chart}
-            selectedRange={selectedRange}
-            onSelectRange={(range) => onSelectRange(chart.unit, range)}
-          />
+          <ChartCard chart={chart} selectedRange={deferredRange} onSelectRange={onSelectRange} />
         )
       }
     </ReadView>

@@ -5,6 +5,7 @@ import { useRead } from '../../hooks/useRead';
 import { getDashboard } from '../../ledger/reports/dashboard';
 import { useStackNavigation } from '../../navigation/routes';
 import { ChipBar } from '../../ui/Chip';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { PeriodSelector } from '../../ui/PeriodSelector';
 import { ReadView } from '../../ui/ReadView';
 import { Screen } from '../../ui/Screen';
@@ -53,13 +54,15 @@ export function DashboardScreen() {
             <OutstandingCard dashboard={dashboard} />
             <TotalCards totals={dashboard.totals} period={period} />
             <BackupReminder />
-            <OpenWorkCard dashboard={dashboard} />
-            <DashboardChart
-              period={chartPeriod}
-              selectedRange={dashboard.range}
-              onSelectRange={selectChartRange}
-            />
-            <AdvancedSummaryCard period={period} />
+            <DeferredContent>
+              <OpenWorkCard dashboard={dashboard} />
+              <DashboardChart
+                period={chartPeriod}
+                selectedRange={dashboard.range}
+                onSelectRange={selectChartRange}
+              />
+              <AdvancedSummaryCard period={period} />
+            </DeferredContent>
           </ScrollContent>
         )}
       </ReadView>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../hooks/contexts';
 import type { Dashboard } from '../../ledger/reports/dashboard';
@@ -12,7 +13,11 @@ import { Touchable } from '../../ui/Touchable';
 import { OPEN_JOB_STATUSES, type JobStatus } from '../../values/enums';
 import { LinkLabel } from './LinkLabel';
 
-export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashboard: Dashboard }) {
+export const OpenWorkCard = memo(function OpenWorkCard({
+  dashboard: { openWork, statusCounts },
+}: {
+  dashboard: Dashboard;
+}) {
   const { t, formatCount } = useLocalization();
   const navigation = useStackNavigation();
   const openEntries = () =>
@@ -46,7 +51,7 @@ export function OpenWorkCard({ dashboard: { openWork, statusCounts } }: { dashbo
       <Button label={t('dashboard.showOpenJobs')} onPress={() => openJobs(OPEN_JOB_STATUSES)} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { gap: SPACING.xs },

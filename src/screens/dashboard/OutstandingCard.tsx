@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useLocalization } from '../../hooks/contexts';
 import type { Dashboard } from '../../ledger/reports/dashboard';
 import { useStackNavigation } from '../../navigation/routes';
@@ -11,7 +12,11 @@ import { BalanceBreakdown } from '../shared/BalanceBreakdown';
 import { createPeriodUntil } from '../shared/createPeriodUntil';
 import { LinkLabel } from './LinkLabel';
 
-export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
+export const OutstandingCard = memo(function OutstandingCard({
+  dashboard,
+}: {
+  dashboard: Dashboard;
+}) {
   const { t, formatDay } = useLocalization();
   const navigation = useStackNavigation();
   const { outstanding } = dashboard.balances;
@@ -46,4 +51,4 @@ export function OutstandingCard({ dashboard }: { dashboard: Dashboard }) {
       />
     </Card>
   );
-}
+});

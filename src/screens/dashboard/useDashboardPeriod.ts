@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Chart } from '../../ledger/reports/chart';
 import type { DayRange, Period } from '../../values/period';
 
@@ -8,16 +8,19 @@ export function useDashboardPeriod() {
   const [selectedMonth, setSelectedMonth] = useState<DayRange | null>(null);
   const period: Period = selectedMonth ? { kind: 'custom', ...selectedMonth } : chartPeriod;
 
-  function selectPeriod(nextPeriod: Period) {
+  const selectPeriod = useCallback((nextPeriod: Period) => {
     setChartPeriod(nextPeriod);
     setSelectedMonth(null);
-  }
+  }, []);
 
   /** A year opens its months. The month that is already selected is deselected. */
-  function selectChartRange(unit: Chart['unit'], range: DayRange) {
-    if (unit === 'year') selectPeriod({ kind: 'custom', ...range });
-    else setSelectedMonth(selectedMonth?.from === range.from ? null : range);
-  }
+  const selectChartRange = useCallback(
+    (unit: Chart['unit'], range: DayRange) => {
+      if (unit === 'year') selectPeriod({ kind: 'custom', ...range });
+      else setSelectedMonth((month) => (month?.from === range.from ? null : range));
+    },
+    [selectPeriod],
+  );
 
   return { period, chartPeriod, selectPeriod, selectChartRange };
 }

@@ -3,6 +3,6 @@ import { EntriesScreen } from './EntriesScreen';
 import { EntryEditorScreen } from './editor/EntryEditorScreen';
 
 export const entryScreens: ScreenRegistry = {
-  Entries: EntriesScreen,
-  EntryEditor: EntryEditorScreen,
+  Entries: () => EntriesScreen,
+  EntryEditor: () => EntryEditorScreen,
 };

@@ -2,5 +2,5 @@ import type { ScreenRegistry } from '../../navigation/routes';
 import { ImportScreen } from './ImportScreen';
 
 export const importScreens: ScreenRegistry = {
-  Import: ImportScreen,
+  Import: () => ImportScreen,
 };

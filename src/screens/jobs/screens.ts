@@ -7,10 +7,10 @@ import { JobEditorScreen } from './JobEditorScreen';
 import { FilteredJobsScreen } from './JobsScreen';
 
 export const jobScreens: ScreenRegistry = {
-  FilteredJobs: FilteredJobsScreen,
-  JobDetail: JobDetailScreen,
-  JobEditor: JobEditorScreen,
-  NoteEditor: NoteEditorScreen,
-  PhotoEditor: PhotoEditorScreen,
-  PhotoViewer: PhotoViewerScreen,
+  FilteredJobs: () => FilteredJobsScreen,
+  JobDetail: () => JobDetailScreen,
+  JobEditor: () => JobEditorScreen,
+  NoteEditor: () => NoteEditorScreen,
+  PhotoEditor: () => PhotoEditorScreen,
+  PhotoViewer: () => PhotoViewerScreen,
 };

@@ -3,6 +3,6 @@ import { ProjectDetailScreen } from './ProjectDetailScreen';
 import { ProjectEditorScreen } from './ProjectEditorScreen';
 
 export const projectScreens: ScreenRegistry = {
-  ProjectDetail: ProjectDetailScreen,
-  ProjectEditor: ProjectEditorScreen,
+  ProjectDetail: () => ProjectDetailScreen,
+  ProjectEditor: () => ProjectEditorScreen,
 };

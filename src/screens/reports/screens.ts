@@ -3,6 +3,6 @@ import { AdvancedSummaryScreen } from './AdvancedSummaryScreen';
 import { WhoOwesScreen } from './WhoOwesScreen';
 
 export const reportScreens: ScreenRegistry = {
-  AdvancedSummary: AdvancedSummaryScreen,
-  WhoOwes: WhoOwesScreen,
+  AdvancedSummary: () => AdvancedSummaryScreen,
+  WhoOwes: () => WhoOwesScreen,
 };

@@ -3,6 +3,6 @@ import { PaywallScreen } from '../paywall/PaywallScreen';
 import { BusinessDetailsScreen } from './BusinessDetailsScreen';
 
 export const settingsScreens: ScreenRegistry = {
-  BusinessDetails: BusinessDetailsScreen,
-  Paywall: PaywallScreen,
+  BusinessDetails: () => BusinessDetailsScreen,
+  Paywall: () => PaywallScreen,
 };

@@ -5,8 +5,8 @@ import { PeriodSummaryScreen } from './PeriodSummaryScreen';
 import { StatementScreen } from './StatementScreen';
 
 export const sharingScreens: ScreenRegistry = {
-  Export: ExportScreen,
-  JobSummary: JobSummaryScreen,
-  PeriodSummary: PeriodSummaryScreen,
-  Statement: StatementScreen,
+  Export: () => ExportScreen,
+  JobSummary: () => JobSummaryScreen,
+  PeriodSummary: () => PeriodSummaryScreen,
+  Statement: () => StatementScreen,
 };

@@ -4,6 +4,7 @@ import { useLocalization } from '../../../hooks/contexts';
 import type { Editor } from '../../../hooks/useEditor';
 import type { EntryDraft } from '../../../ledger/entries/draft';
 import { type EntryForm } from '../../../ledger/entries/form';
+import { DeferredContent } from '../../../ui/DeferredContent';
 import { CheckboxField, CheckboxInput } from '../../../ui/fields/CheckboxField';
 import { ChoiceInput } from '../../../ui/fields/ChoiceField';
 import { DateField } from '../../../ui/fields/DateField';
@@ -66,30 +67,32 @@ export const EntryFields = memo(function EntryFields({
       )}
       <JobField form={form} />
       <DescriptionField form={form} />
-      <CategoryField form={form} />
-      <DateField control={control} name="date" label={t('common.date')} />
-      <ImageInput
-        label={t('entries.receipt')}
-        image={receipt ?? { kind: 'none' }}
-        checksLimit={!receiptFileName}
-        onChange={(image) => form.setValue('receipt', image, { shouldDirty: true })}
-      />
-      <MoreFields hasValue={isRefund || isHourlyExpense || form.getValues().reference !== ''}>
-        {type === 'expense' && hourlyField}
-        <CheckboxField
-          control={control}
-          name="isRefund"
-          label={t('entries.refund')}
-          hint={t(`entries.refundHint.${type}`)}
+      <DeferredContent>
+        <CategoryField form={form} />
+        <DateField control={control} name="date" label={t('common.date')} />
+        <ImageInput
+          label={t('entries.receipt')}
+          image={receipt ?? { kind: 'none' }}
+          checksLimit={!receiptFileName}
+          onChange={(image) => form.setValue('receipt', image, { shouldDirty: true })}
         />
-        <TextField
-          control={control}
-          name="reference"
-          label={t('entries.reference')}
-          hint={t('entries.referenceHint')}
-          autoCorrect={false}
-        />
-      </MoreFields>
+        <MoreFields hasValue={isRefund || isHourlyExpense || form.getValues().reference !== ''}>
+          {type === 'expense' && hourlyField}
+          <CheckboxField
+            control={control}
+            name="isRefund"
+            label={t('entries.refund')}
+            hint={t(`entries.refundHint.${type}`)}
+          />
+          <TextField
+            control={control}
+            name="reference"
+            label={t('entries.reference')}
+            hint={t('entries.referenceHint')}
+            autoCorrect={false}
+          />
+        </MoreFields>
+      </DeferredContent>
     </>
   );
 });

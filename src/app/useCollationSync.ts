@@ -12,10 +12,9 @@ async function syncCollation(ledger: Ledger, languageTag: string): Promise<void>
   }
 }
 
-/** Keeps the stored order of names in step with the interface language. */
-export function CollationSync() {
+/** Keeps the stored order of names consistent with the interface language. */
+export function useCollationSync(): void {
   const ledger = useLedger();
   const { tag } = useLocalization().locale.language;
   useEffect(() => void syncCollation(ledger, tag), [ledger, tag]);
-  return null;
 }
