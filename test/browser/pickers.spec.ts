@@ -1,4 +1,4 @@
-import { addClient, addJob } from '../support/records';
+import { addClient, addJob, addProject } from '../support/records';
 import { expect, test } from './support/fixtures';
 
 test('the client picker does not offer to add a name that exists', async ({ app }) => {
@@ -30,4 +30,20 @@ test('deleting a client removes the Jobs filter on that client', async ({ app })
   await app.openTab('Jobs');
 
   await expect(app.getByRole('button', /^Boiler repair/)).toBeVisible();
+});
+
+test('a new job takes the project of the Jobs filter, and its client', async ({ app }) => {
+  await app.openWithLedger(async (ledger) => {
+    const clientId = await addClient(ledger);
+    await addProject(ledger, { clientId, name: 'Renovation' });
+    await addJob(ledger, { clientId });
+  });
+  await app.openTab('Jobs');
+  await app.pressButton('Project');
+  await app.pressButton(/^Renovation/);
+
+  await app.pressButton('New job');
+
+  await expect(app.getByRole('button', 'Client: Anna Rossi')).toBeVisible();
+  await expect(app.getByRole('button', 'Project: Renovation')).toBeVisible();
 });

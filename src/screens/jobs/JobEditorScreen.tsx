@@ -6,6 +6,7 @@ import type { ReadContext } from '../../ledger/context';
 import { saveJob } from '../../ledger/jobs/commands';
 import { createJobSchema, toJobForm, type JobForm, type JobValues } from '../../ledger/jobs/form';
 import { getJob, type Job } from '../../ledger/jobs/queries';
+import { getProject } from '../../ledger/projects/queries';
 import { useStackNavigation, type ScreenProps, type StackParams } from '../../navigation/routes';
 import { EditorScreen } from '../../ui/EditorScreen';
 import { ReadView } from '../../ui/ReadView';
@@ -31,6 +32,10 @@ async function loadJobDraft(
       job: null,
       initialValues: { ...sourceJob, status: 'open', startDate: null, dueDate: null },
     };
+  }
+  if (params.projectId) {
+    const { clientId } = await getProject(context, params.projectId);
+    return { job: null, initialValues: { ...params, clientId } };
   }
   return { job: null, initialValues: params };
 }

@@ -31,7 +31,7 @@ function JobList({ initialFilter }: { initialFilter?: Omit<JobFilter, 'range'> }
   const { period, ...filter } = filterState;
   const result = usePagedRead(listJobs, { ...filter, range: usePeriodRange(period), sort });
   const isFiltered = isFilterActive(filterState);
-  const createJob = () => openNewJob({ clientId: filter.clientId });
+  const createJob = () => openNewJob({ clientId: filter.clientId, projectId: filter.projectId });
   const sortOptions = JOB_SORTS.map((value) => ({ value, label: t(`jobs.sort.${value}`) }));
 
   return (
