@@ -32,7 +32,7 @@ export function ReadView<Data>({ result, screenTitle, children }: ReadViewProps<
       icon="alert-circle-outline"
       message={describeError(t, error, 'readFailed')}
       action={
-        isRefusal(error, 'notFound')
+        isRefusal(error, 'notFound') || isRefusal(error, 'proRequired')
           ? { label: t('common.close'), onPress: () => navigation.goBack() }
           : { label: t('common.retry'), onPress: reload }
       }

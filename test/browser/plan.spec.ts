@@ -137,3 +137,19 @@ test('a refused purchase is explained and the plan stays free', async ({ app, pa
   await app.pressButton('Close');
   await expect(app.getByText('Free plan')).toBeVisible();
 });
+
+test('the Advanced summary offers Close when Pro lapses while it is open', async ({
+  app,
+  page,
+}) => {
+  await app.openWithLedger();
+  await app.pressButton(/^Advanced summary/);
+  await buyProduct(app, 'Pro monthly');
+  await expect(app.getByRole('heading', 'Advanced summary')).toBeVisible();
+
+  await setStoreMode(page, 'lapsed');
+  await simulateForeground(page);
+  await app.pressButton('Close');
+
+  await expect(app.getByRole('heading', 'Dashboard')).toBeVisible();
+});
