@@ -11,7 +11,6 @@ const STORAGE_KEY = 'startupAction';
 async function removeAppData({ files }: Ports): Promise<void> {
   await files.removePath(files.dataDirectory);
   await files.removePath(files.cacheDirectory);
-  storeLayoutDirection('ltr');
 }
 
 async function loadSample(ports: Ports): Promise<void> {
@@ -34,6 +33,8 @@ type ActionName = keyof typeof STARTUP_ACTIONS;
 
 export function requestStartupAction(name: ActionName): void {
   sessionStorage.setItem(STORAGE_KEY, name);
+  // Every action removes the app's data, which includes the direction.
+  storeLayoutDirection('ltr');
   location.reload();
 }
 

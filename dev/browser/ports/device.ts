@@ -7,9 +7,11 @@ function showSystemAction(description: string): Promise<void> {
   return Promise.resolve();
 }
 
+const numberFormat = new Intl.NumberFormat(navigator.language);
+
 /** The web build of react-native-localize takes non-ASCII digits for separators. */
 function getSeparators() {
-  const parts = new Intl.NumberFormat(navigator.language).formatToParts(1234567.8);
+  const parts = numberFormat.formatToParts(1234567.8);
   const findPart = (type: string) => parts.find((part) => part.type === type)?.value ?? '';
   return { decimalSeparator: findPart('decimal'), groupingSeparator: findPart('group') };
 }
