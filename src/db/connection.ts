@@ -23,6 +23,9 @@ export interface Connection {
   db: OPSQLiteDatabase;
 }
 
+const PAGE_CACHE_KIBIBYTES = 32_000;
+const SMALL_PAGE_CACHE_KIBIBYTES = 2000;
+
 // op-sqlite sets none of these, and only journal_mode persists in the file.
 const CONNECTION_PRAGMAS = [
   'journal_mode = WAL',
@@ -32,7 +35,7 @@ const CONNECTION_PRAGMAS = [
   'foreign_keys = ON',
   // Android has no writable default directory for SQLite's temporary files.
   'temp_store = MEMORY',
-  'cache_size = -32000',
+  `cache_size = -${PAGE_CACHE_KIBIBYTES}`,
 ];
 
 export async function readPragma(client: SqlClient, name: string) {
@@ -74,6 +77,19 @@ export async function runWithConnection<Result>(
     return await operation(connection);
   } finally {
     await connection.client.close();
+  }
+}
+
+/** For a single pass over large tables, which would fill the cache with pages that it reads once. */
+export async function runWithSmallPageCache<Result>(
+  db: Database,
+  operation: () => Promise<Result>,
+): Promise<Result> {
+  await db.run(sql.raw(`PRAGMA cache_size = -${SMALL_PAGE_CACHE_KIBIBYTES}`));
+  try {
+    return await operation();
+  } finally {
+    await db.run(sql.raw(`PRAGMA cache_size = -${PAGE_CACHE_KIBIBYTES}`));
   }
 }
 

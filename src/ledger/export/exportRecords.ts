@@ -1,3 +1,4 @@
+import { runWithSmallPageCache } from '../../db/connection';
 import type { Ports } from '../../ports';
 import { createCheckpoint, throwIfAborted, type TaskOptions } from '../../values/task';
 import type { ReadContext } from '../context';
@@ -63,17 +64,23 @@ export function exportRecords(
   request: ExportRequest,
   options: TaskOptions = {},
 ): Promise<OutputFile | null> {
+  const exportCsvFiles = (resolvePath: (fileName: string) => string) =>
+    ledger.read((context) =>
+      runWithSmallPageCache(context.db, () =>
+        writeCsvFiles(context, request, resolvePath, options),
+      ),
+    );
+
   return withOutputDirectory(ports, async (outputDirectory) => {
     const path = `${outputDirectory}/${buildExportFileName(request)}`;
     if (request.dataset !== 'all') {
-      const rowCount = await ledger.read(writeCsvFiles, request, () => path, options);
+      const rowCount = await exportCsvFiles(() => path);
       return rowCount > 0 ? { path, mimeType: 'text/csv' } : null;
     }
 
     const csvDirectory = `${outputDirectory}/csv`;
     await ports.files.makeDirectory(csvDirectory);
-    const resolvePath = (fileName: string) => `${csvDirectory}/${fileName}`;
-    const rowCount = await ledger.read(writeCsvFiles, request, resolvePath, options);
+    const rowCount = await exportCsvFiles((fileName) => `${csvDirectory}/${fileName}`);
     if (rowCount === 0) return null;
     await ports.archives.createZip([csvDirectory], path, { signal: options.signal });
     await ports.files.removePath(csvDirectory);
