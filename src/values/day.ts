@@ -37,3 +37,8 @@ export function addDays(day: Day, dayCount: number): Day {
 export function countDaysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
 }
+
+export function compareDays(first: Day, second: Day): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

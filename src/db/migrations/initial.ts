@@ -127,6 +127,8 @@ export const initialStatements = [
     CHECK (type <> 'payment' OR quantity_milli IS NULL)
   ) STRICT`,
   `CREATE INDEX entries_by_job ON entries (job_id, date, sequence, type, signed_minor)`,
+  `CREATE INDEX balance_entries_by_job
+    ON entries (job_id, date, type, signed_minor) WHERE type IN ('income', 'payment')`,
   `CREATE INDEX entries_by_date ON entries (date, sequence, type, search_text)`,
   `CREATE INDEX entries_by_category ON entries (category, type, date, signed_minor)`,
 

@@ -1,10 +1,9 @@
-import { asc } from 'drizzle-orm';
 import type { DayRange } from '../../values/period';
 import type { ReadContext } from '../context';
 import { getEntryTotals } from '../entries/totals';
 import { assertFeature } from '../plan/rules';
 import { calculateMarginFigures, type MarginFigures, type MarginRow } from './marginRow';
-import { listJobMargins } from './margins';
+import { listExtremeJobMargins } from './margins';
 
 const RANKED_JOB_COUNT = 3;
 
@@ -20,12 +19,12 @@ export async function getAdvancedSummary(
   range: DayRange,
 ): Promise<AdvancedSummary> {
   await assertFeature(context, 'advancedSummary');
+  const rankedJobs = await listExtremeJobMargins(context, range, RANKED_JOB_COUNT);
   // Fewer than 2 × RANKED_JOB_COUNT jobs are split evenly between the two lists.
-  const topJobs = await listJobMargins(context, { range, offset: 0, limit: 2 * RANKED_JOB_COUNT });
-  const worstJobCount = Math.floor(topJobs.length / 2);
+  const bestJobCount = Math.ceil(rankedJobs.length / 2);
   return {
     ...calculateMarginFigures(await getEntryTotals(context, { range })),
-    bestJobs: topJobs.slice(0, topJobs.length - worstJobCount),
-    worstJobs: await listJobMargins(context, { range, offset: 0, limit: worstJobCount }, asc),
+    bestJobs: rankedJobs.slice(0, bestJobCount),
+    worstJobs: rankedJobs.slice(bestJobCount).reverse(),
   };
 }

@@ -13,13 +13,16 @@ export interface Balances {
   paidInAdvance: Minor;
 }
 
+/** The condition of the partial index balance_entries_by_job. */
+export const IS_BALANCE_ENTRY = sql`${entries.type} in ('income', 'payment')`;
+
 /** Subtracts the entries after `asOf`, which are few, because most reports are of a recent date. */
 function selectBalance(asOf: Day | null): SQL {
   if (asOf === null) return sql`${jobs.balanceMinor}`;
   return sql`${jobs.balanceMinor} - iif(${jobs.lastEntryDate} <= ${asOf}, 0, (
-    select sum(${entries.signedMinor} *
-      case ${entries.type} when 'income' then 1 when 'payment' then -1 else 0 end)
-    from ${entries} where ${entries.jobId} = ${jobs.id} and ${entries.date} > ${asOf}))`;
+    select coalesce(sum(${entries.signedMinor} * iif(${entries.type} = 'income', 1, -1)), 0)
+    from ${entries}
+    where ${entries.jobId} = ${jobs.id} and ${entries.date} > ${asOf} and ${IS_BALANCE_ENTRY}))`;
 }
 
 /** Matches every job that has a balance as of `asOf`, and some others, without reading entries. */

@@ -1,7 +1,12 @@
+import { sql, type SQL } from 'drizzle-orm';
 import { addDays, type Day } from '../../values/day';
-import { subtractMinor, sumMinor, toMinor, ZERO_MINOR, type Minor } from '../../values/money';
+import { subtractMinor, toMinor, ZERO_MINOR, type Minor } from '../../values/money';
+import type { ReadContext } from '../context';
+import { requireRow } from '../records';
+import { selectJobBalances } from './balances';
+import { isDebitOfJob } from './jobDebts';
 
-export const MAX_BOUNDED_AGE = 90;
+const MAX_BOUNDED_AGE = 90;
 
 /** Ages in days, both ends included. */
 export const AGE_BANDS = [
@@ -13,61 +18,50 @@ export const AGE_BANDS = [
 
 export type AgeBand = (typeof AGE_BANDS)[number];
 
-/** An entry that raises a job's balance: a charge, or a refunded payment. */
-export interface Debit {
-  date: Day;
-  amount: Minor;
-  type: 'income' | 'payment';
-}
-
-export function compareDays(first: Day, second: Day): number {
-  if (first === second) return 0;
-  return first < second ? -1 : 1;
-}
-
-/** Orders charges before refunded payments, and each of them newest first. */
-function compareDebits(first: Debit, second: Debit): number {
-  if (first.type !== second.type) return first.type === 'income' ? -1 : 1;
-  return compareDays(second.date, first.date);
+/**
+ * Returns a subquery with a row for each owing job that has a debit dated `from` to `asOf`. Its
+ * columns are `debitSums`, balance, and excess: the part of the balance that exceeds all charges.
+ */
+function selectRecentDebts(from: Day, asOf: Day | null, debitSums: SQL[]): SQL {
+  const range = { from, to: asOf };
+  const hasRecentDebit = sql`last_entry_date >= ${from}
+    and exists (select 1 from entries where ${isDebitOfJob(range, sql`jobs.id`)})`;
+  const allCharges = sql`(select sum(max(signed_minor, 0))
+    from entries where ${isDebitOfJob({ from: null, to: asOf })})`;
+  // allCharges reads the job's whole history, so it is skipped without a refund in `range`.
+  return sql`(select ${sql.join(debitSums, sql`, `)}, balance,
+      iif(min(signed_minor) < 0, max(balance - ${allCharges}, 0), 0) as excess
+    from ${selectJobBalances(asOf, hasRecentDebit)} cross join entries on ${isDebitOfJob(range)}
+    where balance > 0 group by job_balances.sequence)`;
 }
 
 /**
- * Returns the unpaid parts of a job's `debits`, which add up to a positive `balance`.
- *
- * Payments and write-offs settle the oldest charge first, so the balance consists of the newest
- * charges, and a refunded payment reopens the charge that it had settled. A refunded payment is a
- * debt with its own date only for the part of the balance that exceeds all charges.
+ * Splits `owed`, the sum of the positive balances as of `asOf`, into one amount per AGE_BANDS item.
+ * A debit dated after `agingDate` is in the first band. The last band is the remainder.
+ * jobDebts.ts states which debits a balance consists of.
  */
-export function findUnpaidDebits(balance: Minor, debits: readonly Debit[]): Debit[] {
-  const unpaidDebits: Debit[] = [];
-  let remainder = balance;
-  for (const { date, amount, type } of [...debits].sort(compareDebits)) {
-    if (remainder <= 0) break;
-    const unpaidAmount = toMinor(Math.min(amount, remainder));
-    unpaidDebits.push({ date, amount: unpaidAmount, type });
-    remainder = subtractMinor(remainder, unpaidAmount);
-  }
-  return unpaidDebits;
-}
-
-/**
- * Splits `owed` into one amount per AGE_BANDS item. A debit dated after `agingDate` is in the first
- * band. The last band is the remainder, so `unpaidDebits` may omit those older than MAX_BOUNDED_AGE.
- */
-export function splitByAgeBand(
+export async function splitByAgeBand(
+  { db }: ReadContext,
   owed: Minor,
-  unpaidDebits: readonly Debit[],
-  agingDate: Day,
-): Minor[] {
-  function sumUpToAge(maxAge: number): Minor {
-    const earliestDate = addDays(agingDate, -maxAge);
-    return sumMinor(
-      unpaidDebits.filter(({ date }) => date >= earliestDate).map(({ amount }) => amount),
-    );
+  { asOf, agingDate }: { asOf: Day | null; agingDate: Day },
+): Promise<Minor[]> {
+  const debitSums: SQL[] = [];
+  const unpaidSums: SQL[] = [];
+  for (const { maxAge } of AGE_BANDS) {
+    if (maxAge === null) continue;
+    const startDate = addDays(agingDate, -maxAge);
+    const charges = sql.identifier(`charges_${maxAge}`);
+    const refunds = sql.identifier(`refunds_${maxAge}`);
+    debitSums.push(sql`sum(iif(date >= ${startDate}, max(signed_minor, 0), 0)) as ${charges},
+      sum(iif(date >= ${startDate}, max(-signed_minor, 0), 0)) as ${refunds}`);
+    unpaidSums.push(sql`sum(min(${charges}, balance) + min(${refunds}, excess))`);
   }
-  const cumulativeSums = AGE_BANDS.map(({ maxAge }) =>
-    maxAge === null ? owed : sumUpToAge(maxAge),
+  const recentDebts = selectRecentDebts(addDays(agingDate, -MAX_BOUNDED_AGE), asOf, debitSums);
+  const rows = await db.values<(number | null)[]>(
+    sql`select ${sql.join(unpaidSums, sql`, `)} from ${recentDebts}`,
   );
+
+  const cumulativeSums = [...requireRow(rows).map((sum) => toMinor(sum ?? 0)), owed];
   return cumulativeSums.map((sum, index) =>
     subtractMinor(sum, cumulativeSums[index - 1] ?? ZERO_MINOR),
   );

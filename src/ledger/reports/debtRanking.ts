@@ -1,11 +1,10 @@
 import { and, sql } from 'drizzle-orm';
 import { isInList } from '../../db/expressions';
 import { jobs } from '../../db/schema';
-import type { Day } from '../../values/day';
+import { compareDays, type Day } from '../../values/day';
 import { sumMinor, type Minor } from '../../values/money';
 import type { ReadContext } from '../context';
 import { mayHaveBalance } from './balances';
-import { compareDays } from './debtAging';
 import { listJobDebts, type JobDebt } from './jobDebts';
 
 export interface RankedDebt {
@@ -17,17 +16,13 @@ export interface RankedDebt {
   owedSince: Day;
 }
 
-interface DatedDebt {
-  job: JobDebt;
-  owedSince: Day;
-}
-
 interface OwingClient {
-  oldestDebt: DatedDebt;
-  debts: DatedDebt[];
+  oldestDebt: JobDebt;
+  /** Oldest first. */
+  debts: JobDebt[];
 }
 
-const CLIENTS_PER_BATCH = 25;
+const CLIENTS_PER_BATCH = 50;
 
 /** Orders the clients that may owe by `earliestDate`, which none of their debts can precede. */
 function listCandidateClients({ db }: ReadContext, asOf: Day | null) {
@@ -43,28 +38,16 @@ function listCandidateClients({ db }: ReadContext, asOf: Day | null) {
     .orderBy(({ earliestDate }) => earliestDate);
 }
 
-function getOldestDate({ unpaidDebits }: JobDebt): Day {
-  return unpaidDebits
-    .map(({ date }) => date)
-    .reduce((oldestDate, date) => (date < oldestDate ? date : oldestDate));
+function compareDebts(first: JobDebt, second: JobDebt): number {
+  return compareDays(first.owedSince, second.owedSince) || first.jobSequence - second.jobSequence;
 }
 
-function compareDebts(first: DatedDebt, second: DatedDebt): number {
-  return (
-    compareDays(first.owedSince, second.owedSince) || first.job.jobSequence - second.job.jobSequence
-  );
-}
-
-/** Each client's `debts` are ordered oldest first. */
 function groupByClient(jobDebts: JobDebt[]): OwingClient[] {
-  const sortedDebts = jobDebts
-    .map((job) => ({ job, owedSince: getOldestDate(job) }))
-    .sort(compareDebts);
   const clientsById = new Map<string, OwingClient>();
-  for (const debt of sortedDebts) {
-    const client = clientsById.get(debt.job.clientId);
+  for (const debt of [...jobDebts].sort(compareDebts)) {
+    const client = clientsById.get(debt.clientId);
     if (client) client.debts.push(debt);
-    else clientsById.set(debt.job.clientId, { oldestDebt: debt, debts: [debt] });
+    else clientsById.set(debt.clientId, { oldestDebt: debt, debts: [debt] });
   }
   return [...clientsById.values()];
 }
@@ -95,10 +78,10 @@ export async function rankDebts(
 ): Promise<RankedDebt[]> {
   const clients = await listLeadingClients(context, asOf, rowCount);
   const rankedDebts = clients.flatMap(({ debts }) => {
-    const clientAmount = sumMinor(debts.map(({ job }) => job.balance));
-    return debts.map(({ job, owedSince }) => ({
-      jobSequence: job.jobSequence,
-      amount: job.balance,
+    const clientAmount = sumMinor(debts.map(({ balance }) => balance));
+    return debts.map(({ jobSequence, balance, owedSince }) => ({
+      jobSequence,
+      amount: balance,
       clientAmount,
       owedSince,
     }));

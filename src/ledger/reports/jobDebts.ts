@@ -1,46 +1,59 @@
-import { and, eq, gte, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { isWithinRange } from '../../db/expressions';
-import { entries, jobs } from '../../db/schema';
-import type { Day } from '../../values/day';
-import { negateMinor, toMinor, type Minor } from '../../values/money';
+import { entries } from '../../db/schema';
+import { compareDays, type Day } from '../../values/day';
+import { toMinor, type Minor } from '../../values/money';
 import type { DayRange } from '../../values/period';
 import type { ReadContext } from '../context';
-import { selectJobBalances } from './balances';
-import { findUnpaidDebits, type Debit } from './debtAging';
+import { IS_BALANCE_ENTRY, selectJobBalances } from './balances';
+
+// A debit is an entry that raises a job's balance: a charge, or a refunded payment.
+//
+// Payments and write-offs settle the oldest charge first, so the balance consists of the newest
+// charges, and a refunded payment reopens the charge that it had settled. A refunded payment is a
+// debt with its own date only for the part of the balance that exceeds all charges.
 
 export interface JobDebt {
   jobSequence: number;
   clientId: string;
   balance: Minor;
-  unpaidDebits: Debit[];
+  /** The date of the oldest unpaid debit. */
+  owedSince: Day;
 }
 
-type DebitRow = [date: Day, signedMinor: Minor];
-
-function toDebit([date, signedMinor]: DebitRow): Debit {
-  return signedMinor > 0
-    ? { date, amount: signedMinor, type: 'income' }
-    : { date, amount: negateMinor(signedMinor), type: 'payment' };
+/** `signedMinor` is positive for a charge and negative for a refunded payment. */
+interface Debit {
+  date: Day;
+  signedMinor: number;
 }
 
-function isDebitOfJob(jobId: SQLWrapper, range: DayRange): SQL | undefined {
-  return and(
-    eq(entries.jobId, jobId),
-    isWithinRange(entries.date, range),
-    sql`${entries.type} = iif(${entries.signedMinor} > 0, 'income', 'payment')`,
+type JobDebtRow = [jobSequence: number, clientId: string, balance: number, debitsJson: string];
+
+/** Matches a job's debits within `range`. `jobId` is a column of the enclosing query. */
+export function isDebitOfJob(range: DayRange, jobId = sql`job_balances.id`): SQL {
+  return sql`job_id = ${jobId} and ${IS_BALANCE_ENTRY}
+    and type = iif(signed_minor > 0, 'income', 'payment')
+    and ${isWithinRange(entries.date, range) ?? sql`true`}`;
+}
+
+/** Orders charges before refunded payments, and each of them newest first. */
+function compareDebits(first: Debit, second: Debit): number {
+  return (
+    Math.sign(second.signedMinor) - Math.sign(first.signedMinor) ||
+    compareDays(second.date, first.date)
   );
 }
 
-/** Returns the condition that a job has a debit dated `from` to `to`. */
-export function hasDebitBetween(from: Day, to: Day | null): SQL {
-  return sql`(${gte(jobs.lastEntryDate, from)}
-    and exists (select 1 from ${entries} where ${isDebitOfJob(jobs.id, { from, to })}))`;
-}
-
-/** Returns a subquery on job_balances for the job's debits, as a JSON array of DebitRow. */
-function selectDebitsJson(asOf: Day | null): SQL<string> {
-  return sql`(select json_group_array(json_array(${entries.date}, ${entries.signedMinor}))
-    from ${entries} where ${isDebitOfJob(sql`job_balances.id`, { from: null, to: asOf })})`;
+function findOldestUnpaidDate(balance: number, debits: Debit[]): Day {
+  let oldestDate: Day | undefined;
+  let remainder = balance;
+  for (const { date, signedMinor } of debits.sort(compareDebits)) {
+    if (remainder <= 0) break;
+    if (oldestDate === undefined || date < oldestDate) oldestDate = date;
+    remainder -= Math.abs(signedMinor);
+  }
+  if (oldestDate === undefined) throw new Error(`Owing job has no debit: balance=${balance}`);
+  return oldestDate;
 }
 
 /** Returns the jobs that match `jobCondition` and have a positive balance as of `asOf`. */
@@ -49,19 +62,15 @@ export async function listJobDebts(
   asOf: Day | null,
   jobCondition: SQL,
 ): Promise<JobDebt[]> {
-  const rows = await db
-    .select({
-      jobSequence: sql<number>`sequence`,
-      clientId: sql<string>`client_id`,
-      balance: sql<number>`balance`.mapWith(toMinor),
-      debitsJson: selectDebitsJson(asOf),
-    })
-    .from(selectJobBalances(asOf, jobCondition))
-    .where(sql`balance > 0`);
-  return rows.map(({ jobSequence, clientId, balance, debitsJson }) => ({
+  const rows = await db.values<JobDebtRow>(sql`
+    select sequence, client_id, balance,
+      (select json_group_array(json_object('date', date, 'signedMinor', signed_minor))
+        from entries where ${isDebitOfJob({ from: null, to: asOf })})
+    from ${selectJobBalances(asOf, jobCondition)} where balance > 0`);
+  return rows.map(([jobSequence, clientId, balance, debitsJson]) => ({
     jobSequence,
     clientId,
-    balance,
-    unpaidDebits: findUnpaidDebits(balance, (JSON.parse(debitsJson) as DebitRow[]).map(toDebit)),
+    balance: toMinor(balance),
+    owedSince: findOldestUnpaidDate(balance, JSON.parse(debitsJson) as Debit[]),
   }));
 }

@@ -23,21 +23,44 @@ const TOTALS_SELECTION = {
   material: sql<number>`material`.mapWith(toMinor),
 };
 
-export async function listJobMargins(
-  { db }: ReadContext,
-  { range, offset, limit }: MarginRequest,
-  direction = desc,
-): Promise<MarginRow[]> {
-  const order = sql`${direction(MARGIN)}, ${direction(sql`job_sequence`)}`;
-  const page = sql`(select * from ${selectJobTotals(range)} where ${HAS_INCOME_OR_COSTS}
-    order by ${order} limit ${limit} offset ${offset})`;
+const HIGHEST_MARGIN_FIRST = sql`${MARGIN} desc, job_sequence desc`;
+const LOWEST_MARGIN_FIRST = sql`${MARGIN}, job_sequence`;
+
+function selectActiveJobTotals(range: DayRange): SQL {
+  return sql`select * from ${selectJobTotals(range)} where ${HAS_INCOME_OR_COSTS}`;
+}
+
+/** Adds the names to `jobTotals`, a query for rows of job_totals. Highest margin first. */
+async function loadJobMargins({ db }: ReadContext, jobTotals: SQL): Promise<MarginRow[]> {
   const rows = await db
     .select({ id: jobs.id, name: jobs.title, clientName: clients.name, totals: TOTALS_SELECTION })
-    .from(page)
+    .from(sql`(${jobTotals})`)
     .innerJoin(jobs, eq(jobs.sequence, sql`job_sequence`))
     .innerJoin(clients, eq(clients.id, jobs.clientId))
-    .orderBy(order);
+    .orderBy(HIGHEST_MARGIN_FIRST);
   return rows.map((row) => createMarginRow(row, { jobId: row.id }));
+}
+
+function listJobMargins(
+  context: ReadContext,
+  { range, offset, limit }: MarginRequest,
+): Promise<MarginRow[]> {
+  const page = sql`${selectActiveJobTotals(range)}
+    order by ${HIGHEST_MARGIN_FIRST} limit ${limit} offset ${offset}`;
+  return loadJobMargins(context, page);
+}
+
+/** Returns the union of the `jobCount` highest and the `jobCount` lowest margins, highest first. */
+export function listExtremeJobMargins(
+  context: ReadContext,
+  range: DayRange,
+  jobCount: number,
+): Promise<MarginRow[]> {
+  const extremes = sql`with active_jobs as materialized (${selectActiveJobTotals(range)})
+    select * from (select * from active_jobs order by ${HIGHEST_MARGIN_FIRST} limit ${jobCount})
+    union
+    select * from (select * from active_jobs order by ${LOWEST_MARGIN_FIRST} limit ${jobCount})`;
+  return loadJobMargins(context, extremes);
 }
 
 async function listClientMargins(

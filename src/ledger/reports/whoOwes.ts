@@ -1,14 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
 import { isInList } from '../../db/expressions';
 import { clients, jobs } from '../../db/schema';
-import { addDays, type Day } from '../../values/day';
+import type { Day } from '../../values/day';
 import { toMinor, type Minor } from '../../values/money';
 import type { PageRequest, ReadContext } from '../context';
-import { requireRow } from '../records';
 import { getBalances, normalizeAsOf, selectJobBalances, type Balances } from './balances';
-import { MAX_BOUNDED_AGE, splitByAgeBand } from './debtAging';
+import { splitByAgeBand } from './debtAging';
 import { rankDebts } from './debtRanking';
-import { hasDebitBetween, listJobDebts } from './jobDebts';
 
 // Both queries report on the entries dated up to `asOf`, or on every entry if it is null.
 
@@ -41,10 +39,8 @@ export async function getOwedSummary(context: ReadContext, asOf: Day | null): Pr
   const agingDate = getAgingDate(asOf, context.today);
   const cutoffDate = await normalizeAsOf(context, asOf);
   const balances = await getBalances(context, cutoffDate);
-  const hasRecentDebit = hasDebitBetween(addDays(agingDate, -MAX_BOUNDED_AGE), cutoffDate);
-  const recentDebts = await listJobDebts(context, cutoffDate, hasRecentDebit);
-  const unpaidDebits = recentDebts.flatMap((debt) => debt.unpaidDebits);
-  return { ...balances, owedByAge: splitByAgeBand(balances.owed, unpaidDebits, agingDate) };
+  const owedByAge = await splitByAgeBand(context, balances.owed, { asOf: cutoffDate, agingDate });
+  return { ...balances, owedByAge };
 }
 
 function listAdvances({ db }: ReadContext, asOf: Day | null, { offset, limit }: PageRequest) {
@@ -63,6 +59,22 @@ function listAdvances({ db }: ReadContext, asOf: Day | null, { offset, limit }: 
     .offset(offset);
 }
 
+async function loadJobs({ db }: ReadContext, jobSequences: number[]) {
+  const rows = await db
+    .select({
+      sequence: jobs.sequence,
+      id: jobs.id,
+      title: jobs.title,
+      clientId: jobs.clientId,
+      clientName: clients.name,
+      currentBalance: jobs.balanceMinor,
+    })
+    .from(jobs)
+    .innerJoin(clients, eq(clients.id, jobs.clientId))
+    .where(isInList(jobs.sequence, jobSequences));
+  return new Map(rows.map((row) => [row.sequence, row]));
+}
+
 /** Lists the owing jobs in the order of `rankDebts`, then the prepaid jobs by client name. */
 export async function listUnsettledJobs(
   context: ReadContext,
@@ -79,24 +91,14 @@ export async function listUnsettledJobs(
     advancePage.limit > 0 ? await listAdvances(context, cutoffDate, advancePage) : [];
   const page = [...debts, ...advances];
 
-  const jobSequences = page.map((row) => row.jobSequence);
-  const jobRows = await context.db
-    .select({
-      sequence: jobs.sequence,
-      details: {
-        id: jobs.id,
-        title: jobs.title,
-        clientId: jobs.clientId,
-        clientName: clients.name,
-        currentBalance: jobs.balanceMinor,
-      },
-    })
-    .from(jobs)
-    .innerJoin(clients, eq(clients.id, jobs.clientId))
-    .where(isInList(jobs.sequence, jobSequences));
-
+  const jobsBySequence = await loadJobs(
+    context,
+    page.map((row) => row.jobSequence),
+  );
   return page.map(({ jobSequence, amount, clientAmount, owedSince }) => {
-    const { details } = requireRow(jobRows.filter((row) => row.sequence === jobSequence));
-    return { ...details, amount, clientAmount, owedSince };
+    const job = jobsBySequence.get(jobSequence);
+    if (!job) throw new Error(`Job is missing from jobsBySequence: jobSequence=${jobSequence}`);
+    const { id, title, clientId, clientName, currentBalance } = job;
+    return { id, title, clientId, clientName, currentBalance, amount, clientAmount, owedSince };
   });
 }
