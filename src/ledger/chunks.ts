@@ -1,13 +1,6 @@
-import type { createCheckpoint } from '../values/task';
-
-export type Checkpoint = ReturnType<typeof createCheckpoint>;
+import type { Checkpoint } from '../values/task';
 
 const ITEMS_PER_CHUNK = 250;
-
-/** Maps one phase's progress, 0 to 1, onto the range `start` to `end` of the whole task. */
-export function scaleCheckpoint(checkpoint: Checkpoint, start: number, end: number): Checkpoint {
-  return (fraction) => checkpoint(start + fraction * (end - start));
-}
 
 export async function forEachChunk<Item>(
   items: readonly Item[],

@@ -4,7 +4,7 @@ import { failParse, type ParseResult } from './fieldError';
 import { MAX_AMOUNT_MINOR, toMinor, type Minor } from './money';
 
 // A quantity is stored as an integer count of thousandths, named quantityMilli.
-const QUANTITY_SCALE = 3;
+export const QUANTITY_SCALE = 3;
 const MAX_QUANTITY_MILLI = 1_000_000_000_000;
 export const MILLI_PER_UNIT = 1000;
 

@@ -126,7 +126,8 @@ test('a balance above 2^53 is reported as inexact, and its job stays listed', as
 });
 
 test('the oldest debt is first although many clients have older, settled charges', async () => {
-  const recentDebts = Array.from({ length: 30 }, (_, index) => {
+  // More clients than rankDebts reads in one batch.
+  const recentDebts = Array.from({ length: 55 }, (_, index) => {
     const names = { client: `Client ${index}`, job: `Job ${index}` };
     return [
       buildCharge(100, 900, names),

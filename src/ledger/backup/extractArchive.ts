@@ -1,6 +1,7 @@
 import type { ArchiveEntry } from '../../ports/archives';
-import type { TaskOptions } from '../../values/task';
+import { scaleProgress, type TaskOptions } from '../../values/task';
 import { DATABASE_FILE_NAME, PHOTO_DIRECTORY_NAME } from '../storage/paths';
+import { ZIP_SIGNATURE } from '../zipFormat';
 import { BackupError, refuseOnError } from './BackupError';
 import type { BackupPorts } from './backupPorts';
 import {
@@ -10,9 +11,7 @@ import {
   sumByteCounts,
 } from './limits';
 import { hashFiles, MANIFEST_FILE_NAME, parseManifest, type Manifest } from './manifest';
-import { scaleProgress } from './progress';
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 // An absolute path, a drive letter, a backslash or a ".." segment.
 const UNSAFE_PATH = /^\/|^[a-z]:|\\|(^|\/)\.\.(\/|$)/i;
 const PHOTO_PATH = new RegExp(`^${PHOTO_DIRECTORY_NAME}/[\\w-][\\w.-]*$`);

@@ -3,7 +3,7 @@ import type { FilePort } from '../../ports/files';
 import type { TaskOptions } from '../../values/task';
 import { listLedgerDirectories } from '../storage/directories';
 import { readPointer, writePointer } from '../storage/pointer';
-import { ZIP_MIME_TYPE } from './saveBackup';
+import { ZIP_MIME_TYPE } from '../zipFormat';
 
 // These run when no ledger can be opened.
 

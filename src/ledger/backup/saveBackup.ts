@@ -1,15 +1,13 @@
 import { toLocalDay } from '../../values/day';
-import { throwIfAborted, type TaskOptions } from '../../values/task';
+import { scaleProgress, throwIfAborted, type TaskOptions } from '../../values/task';
 import type { Ledger } from '../Ledger';
 import { ignoreCleanupError } from '../storage/storageErrors';
+import { ZIP_MIME_TYPE } from '../zipFormat';
 import { BackupError } from './BackupError';
 import type { BackupPorts } from './backupPorts';
-import { scaleProgress } from './progress';
 import { stageBackup } from './stageBackup';
 import { recordBackup } from './status';
 import { writeArchive } from './writeArchive';
-
-export const ZIP_MIME_TYPE = 'application/zip';
 
 /** Puts the file through every check that a restore makes. */
 async function verifyBackup(ports: BackupPorts, zipPath: string, options: TaskOptions) {

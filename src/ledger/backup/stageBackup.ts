@@ -1,5 +1,5 @@
 import { MIGRATIONS } from '../../db/migrations';
-import { throwIfAborted, type TaskOptions } from '../../values/task';
+import { scaleProgress, throwIfAborted, type TaskOptions } from '../../values/task';
 import { createStagingDirectory } from '../storage/directories';
 import { getDatabasePath, getMediaDirectory } from '../storage/paths';
 import { ignoreCleanupError } from '../storage/storageErrors';
@@ -7,7 +7,6 @@ import type { BackupPorts } from './backupPorts';
 import { extractArchive } from './extractArchive';
 import { assertWithinLimits, createSpaceError, MAX_BACKUP_BYTE_COUNT } from './limits';
 import { MANIFEST_FILE_NAME } from './manifest';
-import { scaleProgress } from './progress';
 import type { RecordCounts } from './recordCounts';
 import { verifyAndMigrateDatabase } from './verifyDatabase';
 

@@ -1,6 +1,6 @@
 import { entitlementCache } from '../../db/schema';
 import type { Ledger, LedgerPorts } from '../Ledger';
-import { requireRow } from '../records';
+import { getEntitlement } from '../plan/rules';
 import { openExistingDatabase } from '../storage/openDatabase';
 import { writePointer, type LedgerSelection } from '../storage/pointer';
 
@@ -10,9 +10,9 @@ export function switchLedger(
   ports: LedgerPorts,
   selection: LedgerSelection,
 ): Promise<void> {
-  return ledger.switchStorage(async ({ db }) => {
+  return ledger.switchStorage(async (context) => {
     const directory = selection.activeDirectory;
-    const entitlement = requireRow(await db.select().from(entitlementCache));
+    const entitlement = await getEntitlement(context);
     const connection = await openExistingDatabase(ports, directory);
     try {
       await connection.db.update(entitlementCache).set(entitlement);

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { copyDatabase, runWithConnection, type Connection } from '../../db/connection';
 import { getSchemaVersion } from '../../db/migrate';
 import { entitlementCache } from '../../db/schema';
-import type { TaskOptions } from '../../values/task';
+import { scaleProgress, type TaskOptions } from '../../values/task';
 import type { ReadContext } from '../context';
 import {
   DATABASE_FILE_NAME,
@@ -14,7 +14,6 @@ import { listStoredPhotos, trashOrphanPhotos } from '../storage/sweep';
 import type { BackupPorts } from './backupPorts';
 import { assertFreeSpace, assertWithinLimits, sumByteCounts } from './limits';
 import { FORMAT_HEADER, hashFiles, MANIFEST_FILE_NAME, type Manifest } from './manifest';
-import { scaleProgress } from './progress';
 import { countRecords } from './recordCounts';
 import { recordBackup } from './status';
 

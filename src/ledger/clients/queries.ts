@@ -1,11 +1,10 @@
-import { and, count, eq, inArray } from 'drizzle-orm';
-import { matchesSearch, sumStoredTotals } from '../../db/expressions';
+import { and, eq, inArray } from 'drizzle-orm';
+import { matchesSearch } from '../../db/expressions';
 import { clients, jobs, projects } from '../../db/schema';
 import { OPEN_JOB_STATUSES } from '../../values/enums';
-import type { Totals } from '../../values/totals';
 import type { PageRequest, ReadContext } from '../context';
 import { requireRow } from '../records';
-import { getBalances, type Balances } from '../reports/balances';
+import { getJobAggregates, type JobAggregates } from '../reports/jobAggregates';
 
 export type Client = typeof clients.$inferSelect;
 
@@ -13,10 +12,7 @@ export interface ClientListItem extends Pick<Client, 'id' | 'name' | 'company'> 
   openJobCount: number;
 }
 
-export interface ClientDetail extends Client {
-  totals: Totals;
-  balances: Balances;
-  jobCount: number;
+export interface ClientDetail extends Client, JobAggregates {
   projectCount: number;
 }
 
@@ -28,17 +24,10 @@ export async function getClientDetail(
   context: ReadContext,
   clientId: string,
 ): Promise<ClientDetail> {
-  const { db } = context;
   const client = await getClient(context, clientId);
-  const jobSummary = requireRow(
-    await db
-      .select({ totals: sumStoredTotals(jobs), jobCount: count() })
-      .from(jobs)
-      .where(eq(jobs.clientId, clientId)),
-  );
-  const projectCount = await db.$count(projects, eq(projects.clientId, clientId));
-  const balances = await getBalances(context, null, eq(jobs.clientId, clientId));
-  return { ...client, ...jobSummary, balances, projectCount };
+  const aggregates = await getJobAggregates(context, eq(jobs.clientId, clientId));
+  const projectCount = await context.db.$count(projects, eq(projects.clientId, clientId));
+  return { ...client, ...aggregates, projectCount };
 }
 
 export async function listClients(

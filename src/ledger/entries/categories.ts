@@ -1,5 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { entries } from '../../db/schema';
+import { toNameKey } from '../../values/nameKey';
 import type { ReadContext } from '../context';
 
 /** The subquery categories (name). It seeks once per category; DISTINCT would read every entry. */
@@ -9,11 +10,6 @@ export const CATEGORIES_IN_USE = sql`(with recursive ascending (name) as (
     select (select min(${entries.category}) from ${entries} where ${entries.category} > name)
     from ascending where name is not null)
   select name from ascending where name is not null) as categories`;
-
-/** Keeps accents, because in many languages they distinguish words. */
-function toCategoryKey(category: string): string {
-  return category.normalize('NFC').toLowerCase().replace(/\s+/g, ' ');
-}
 
 /**
  * Returns the category in use that differs from `typedCategory` only in case or spacing, or else
@@ -33,9 +29,9 @@ export async function resolveCategory(
 
   const rows = await db.select({ name: sql<string>`name` }).from(CATEGORIES_IN_USE);
   const categories = rows.map((row) => row.name);
-  const typedKey = toCategoryKey(typedCategory);
+  const typedKey = toNameKey(typedCategory);
   const match = categories.find(
-    (category) => category !== previousCategory && toCategoryKey(category) === typedKey,
+    (category) => category !== previousCategory && toNameKey(category) === typedKey,
   );
   return match ?? typedCategory;
 }

@@ -4,6 +4,7 @@ import { createCheckpoint, throwIfAborted, type TaskOptions } from '../../values
 import type { ReadContext } from '../context';
 import type { Ledger } from '../Ledger';
 import { assertExportAllowed } from '../plan/exportRules';
+import { ZIP_MIME_TYPE } from '../zipFormat';
 import { loadCsvFormat } from './csvFormat';
 import { selectCsvRows, writeCsvFile, type CsvSelection } from './csvTable';
 import { buildExportFileName, type ExportRequest } from './exportRequest';
@@ -85,6 +86,6 @@ export function exportRecords(
     await ports.archives.createZip([csvDirectory], path, { signal: options.signal });
     await ports.files.removePath(csvDirectory);
     throwIfAborted(options.signal);
-    return { path, mimeType: 'application/zip' };
+    return { path, mimeType: ZIP_MIME_TYPE };
   });
 }

@@ -1,7 +1,12 @@
 import { gt, max, type InferInsertModel } from 'drizzle-orm';
 import { insertRows } from '../../db/insertRows';
 import { clients, entries, jobs, projects } from '../../db/schema';
-import { createCheckpoint, type TaskOptions } from '../../values/task';
+import {
+  createCheckpoint,
+  scaleCheckpoint,
+  type Checkpoint,
+  type TaskOptions,
+} from '../../values/task';
 import { toClientColumns } from '../clients/commands';
 import type { WriteContext } from '../context';
 import { toEntryColumns } from '../entries/commands';
@@ -10,7 +15,7 @@ import { updateNameRanks } from '../nameOrder';
 import { assertCapacity } from '../plan/rules';
 import { toProjectColumns } from '../projects/commands';
 import { createRecordIdentity, requireRow } from '../records';
-import { forEachChunk, scaleCheckpoint, type Checkpoint } from '../chunks';
+import { forEachChunk } from '../chunks';
 import { planClients } from './clients/planClients';
 import { planEntries } from './entries/planEntries';
 import type { NewRecords, RecordReference } from './plan';

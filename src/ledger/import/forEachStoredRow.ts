@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../chunks';
+import type { Checkpoint } from '../../values/task';
 
 const ROWS_PER_PAGE = 1000;
 

@@ -7,11 +7,6 @@ export function toKeyword(text: string): string {
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-/** The form in which users' names are compared. Accents count: Hùng and Hưng are two people. */
-export function toNameKey(name: string | null): string {
-  return name === null ? '' : name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-}
-
 /** Stored text never contains NUL, so distinct `parts` give distinct keys. */
 export function joinKey(...parts: (string | number)[]): string {
   return parts.join('\0');

@@ -1,4 +1,5 @@
-import { forEachItem, type Checkpoint } from '../chunks';
+import type { Checkpoint } from '../../values/task';
+import { forEachItem } from '../chunks';
 import { createFieldReader } from './columns/fieldReader';
 import { getCellText, type SourceRow } from './formats/sheet';
 import { toKeyword } from './keys';

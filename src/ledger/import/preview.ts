@@ -1,11 +1,16 @@
 import type { EntryType } from '../../values/enums';
 import { negateMinor, sumMinor, ZERO_MINOR, type Minor } from '../../values/money';
-import { createCheckpoint, type TaskOptions } from '../../values/task';
+import {
+  createCheckpoint,
+  scaleCheckpoint,
+  type Checkpoint,
+  type TaskOptions,
+} from '../../values/task';
 import type { ClientValues } from '../clients/form';
 import type { ReadContext } from '../context';
 import { getRemainingCapacity } from '../plan/rules';
 import { getSettings } from '../settings/queries';
-import { forEachItem, scaleCheckpoint, type Checkpoint } from '../chunks';
+import { forEachItem } from '../chunks';
 import { parseClients } from './clients/parseClients';
 import { planClients } from './clients/planClients';
 import { listMissingFields } from './columns/fields';

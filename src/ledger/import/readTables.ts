@@ -1,5 +1,10 @@
-import { createCheckpoint, type TaskOptions } from '../../values/task';
-import { scaleCheckpoint, type Checkpoint } from '../chunks';
+import {
+  createCheckpoint,
+  scaleCheckpoint,
+  type Checkpoint,
+  type TaskOptions,
+} from '../../values/task';
+import { ZIP_SIGNATURE } from '../zipFormat';
 import { listMissingFields, type ColumnMapping, type ImportKind } from './columns/fields';
 import { createHeaderMatcher, type HeaderMatcher } from './columns/headerMatcher';
 import { matchColumns } from './columns/matchColumns';
@@ -27,7 +32,6 @@ export interface ImportTable extends FileLayout {
   mapping: ColumnMapping;
 }
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of .xls files and of password-protected .xlsx files. */
 const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 

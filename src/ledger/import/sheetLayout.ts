@@ -1,4 +1,5 @@
-import { forEachItem, type Checkpoint } from '../chunks';
+import type { Checkpoint } from '../../values/task';
+import { forEachItem } from '../chunks';
 import type { HeaderMatcher } from './columns/headerMatcher';
 import {
   getCellText,

@@ -1,12 +1,11 @@
-import { and, count, eq } from 'drizzle-orm';
-import { matchesSearch, sumStoredTotals } from '../../db/expressions';
+import { and, eq } from 'drizzle-orm';
+import { matchesSearch } from '../../db/expressions';
 import { clients, jobs, projects } from '../../db/schema';
 import type { ProjectStatus } from '../../values/enums';
-import type { Totals } from '../../values/totals';
 import { getClient } from '../clients/queries';
 import type { PageRequest, ReadContext } from '../context';
 import { requireRow } from '../records';
-import { getBalances, type Balances } from '../reports/balances';
+import { getJobAggregates, type JobAggregates } from '../reports/jobAggregates';
 
 export type Project = typeof projects.$inferSelect;
 
@@ -21,11 +20,8 @@ export interface ProjectListItem extends Pick<Project, 'id' | 'name' | 'status'>
   jobCount: number;
 }
 
-export interface ProjectDetail extends Project {
+export interface ProjectDetail extends Project, JobAggregates {
   clientName: string;
-  totals: Totals;
-  balances: Balances;
-  jobCount: number;
 }
 
 export async function getProject({ db }: ReadContext, projectId: string): Promise<Project> {
@@ -38,14 +34,8 @@ export async function getProjectDetail(
 ): Promise<ProjectDetail> {
   const project = await getProject(context, projectId);
   const client = await getClient(context, project.clientId);
-  const jobSummary = requireRow(
-    await context.db
-      .select({ totals: sumStoredTotals(jobs), jobCount: count() })
-      .from(jobs)
-      .where(eq(jobs.projectId, projectId)),
-  );
-  const balances = await getBalances(context, null, eq(jobs.projectId, projectId));
-  return { ...project, ...jobSummary, balances, clientName: client.name };
+  const aggregates = await getJobAggregates(context, eq(jobs.projectId, projectId));
+  return { ...project, ...aggregates, clientName: client.name };
 }
 
 export async function listProjects(

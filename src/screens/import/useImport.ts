@@ -4,12 +4,12 @@ import { useTask } from '../../hooks/useTask';
 import { describeError } from '../../i18n/errorText';
 import { describeFileError } from '../../i18n/importText';
 import { buildImportVocabulary } from '../../i18n/importVocabulary';
-import { scaleProgress } from '../../ledger/backup/progress';
 import type { ImportKind } from '../../ledger/import/columns/fields';
 import { commitImport } from '../../ledger/import/commit';
 import { consumePickedFile, pickImportFile } from '../../ledger/import/pickFile';
 import { previewImport, type ImportPreview, type ImportRequest } from '../../ledger/import/preview';
 import { readImportTables, type ImportTable } from '../../ledger/import/readTables';
+import { scaleProgress } from '../../values/task';
 
 /** A file that has been read, the user's choices for it, and the preview that they give. */
 export interface ImportDraft extends ImportRequest {

@@ -1,7 +1,7 @@
 import { decodeFieldError } from '../../../values/fieldError';
 import { containsSearchTerms } from '../../../values/foldedText';
+import type { Checkpoint } from '../../../values/task';
 import { clientSchema, type ClientForm, type ClientValues } from '../../clients/form';
-import type { Checkpoint } from '../../chunks';
 import { createFieldReader, type FieldReader } from '../columns/fieldReader';
 import { getCellText, VALUE_SEPARATOR, type SourceRow } from '../formats/sheet';
 import { toKeyword } from '../keys';

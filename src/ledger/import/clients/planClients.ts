@@ -1,10 +1,12 @@
 import { gt } from 'drizzle-orm';
 import { clients } from '../../../db/schema';
+import { toNameKey } from '../../../values/nameKey';
+import type { Checkpoint } from '../../../values/task';
 import type { ClientValues } from '../../clients/form';
 import type { ReadContext } from '../../context';
-import { forEachItem, type Checkpoint } from '../../chunks';
+import { forEachItem } from '../../chunks';
 import { forEachStoredRow } from '../forEachStoredRow';
-import { joinKey, toNameKey } from '../keys';
+import { joinKey } from '../keys';
 import type { ParsedRow } from '../parseRows';
 import { createEmptyPlan, type ImportPlan } from '../plan';
 

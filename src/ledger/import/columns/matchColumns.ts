@@ -27,7 +27,7 @@ function matchHeaders(headers: string[], matchHeader: HeaderMatcher): ColumnMapp
 }
 
 /** Keeps one column for each single-column field: the best ranked of those that have values. */
-function removeRivalColumns(mapping: ColumnMapping, samples: string[]): ColumnMapping {
+function removeDuplicateMatches(mapping: ColumnMapping, samples: string[]): ColumnMapping {
   const candidates = mapping
     .flatMap((match, index) => (match ? { ...match, index, isEmpty: !samples[index] } : []))
     .sort(
@@ -68,7 +68,7 @@ export function matchColumns(
   matchHeader: HeaderMatcher,
   vocabulary: ImportVocabulary,
 ): ColumnMapping {
-  const matches = removeRivalColumns(matchHeaders(layout.headers, matchHeader), layout.samples);
+  const matches = removeDuplicateMatches(matchHeaders(layout.headers, matchHeader), layout.samples);
   const mapping = resolveAmountColumns(resolveNameColumns(matches));
   return removeFields(mapping, ...listMisleadingFields(layout, mapping, vocabulary));
 }

@@ -1,5 +1,6 @@
 import type { Day } from '../../../values/day';
-import { forEachItem, type Checkpoint } from '../../chunks';
+import type { Checkpoint } from '../../../values/task';
+import { forEachItem } from '../../chunks';
 import { findColumnIndex } from '../columns/fields';
 import { getCellText, type SourceRow } from '../formats/sheet';
 import { memoize } from '../keys';
@@ -37,7 +38,7 @@ export async function createDateColumn(
   const columnIndex = findColumnIndex(mapping, 'date');
   const possibleOrders = DATE_ORDERS.filter((order) => order !== 'YMD' || vocabulary.isYearFirst);
   const readingsByText = new Map<string, DateReadings>();
-  let fittingOrders = possibleOrders;
+  let matchingOrders = possibleOrders;
   await forEachItem(rows, checkpoint, ({ cells }) => {
     const text = getCellText(cells[columnIndex]);
     if (readingsByText.has(text)) return;
@@ -45,12 +46,12 @@ export async function createDateColumn(
     readingsByText.set(text, readings);
     // Text that is a date under no order says nothing about the column.
     if (possibleOrders.some((order) => readings[order])) {
-      fittingOrders = fittingOrders.filter((order) => readings[order]);
+      matchingOrders = matchingOrders.filter((order) => readings[order]);
     }
   });
 
   // No order fits a column that has both 13/01 and 01/13.
-  const candidateOrders = fittingOrders.length > 0 ? fittingOrders : possibleOrders;
+  const candidateOrders = matchingOrders.length > 0 ? matchingOrders : possibleOrders;
   const questions: DateQuestion[] = [];
   await forEachItem(
     [...readingsByText.keys()],

@@ -1,4 +1,5 @@
-import { getOrCreate, joinKey, memoize, toNameKey } from '../keys';
+import { toNameKey } from '../../../values/nameKey';
+import { getOrCreate, joinKey, memoize } from '../keys';
 import type { NewRecords, RecordReference } from '../plan';
 import { failRow, type RowResult } from '../problems';
 import type { ImportedEntry } from './rowParser';

@@ -1,8 +1,9 @@
 import { listCurrencySigns } from '../../../values/currency';
 import type { DecimalMark } from '../../../values/decimal';
 import { parseAmount, type AmountFormat } from '../../../values/money';
-import { parseQuantity } from '../../../values/quantity';
-import { forEachItem, type Checkpoint } from '../../chunks';
+import { parseQuantity, QUANTITY_SCALE } from '../../../values/quantity';
+import type { Checkpoint } from '../../../values/task';
+import { forEachItem } from '../../chunks';
 import { findColumnIndex } from '../columns/fields';
 import { findCurrency } from '../columns/headerMatcher';
 import { getCellText, type SourceRow } from '../formats/sheet';
@@ -42,7 +43,6 @@ export interface NumberColumn {
   readNumber: (row: SourceRow) => RowResult<SignedNumber | null>;
 }
 
-const QUANTITY_SCALE = 3;
 /** Excel's accounting format shows zero as a dash. */
 const BLANK_NUMBER = /^[\s\p{Sc}\p{Pd}]*$/u;
 
@@ -55,16 +55,16 @@ export function isLedgerCurrency(codeOrSign: string, { currencyCode }: LedgerCur
 }
 
 async function inspectMarks(rows: SourceRow[], columnIndex: number, checkpoint: Checkpoint) {
-  const provenMarks = new Set<DecimalMark>();
+  const inferredMarks = new Set<DecimalMark>();
   const ambiguousTexts: string[] = [];
   await forEachItem(rows, checkpoint, ({ cells, defect }) => {
     const cell = cells[columnIndex];
     if (typeof cell !== 'string' || cell === '' || defect) return;
     const mark = inferDecimalMark(cell);
     if (mark === 'ambiguous') ambiguousTexts[0] ??= cell.trim();
-    else if (mark) provenMarks.add(mark);
+    else if (mark) inferredMarks.add(mark);
   });
-  const [columnMark] = provenMarks.size === 1 ? provenMarks : [];
+  const [columnMark] = inferredMarks.size === 1 ? inferredMarks : [];
   return { columnMark, ambiguousText: columnMark ? undefined : ambiguousTexts[0] };
 }
 

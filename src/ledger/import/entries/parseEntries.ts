@@ -1,5 +1,5 @@
 import type { DecimalMark } from '../../../values/decimal';
-import { scaleCheckpoint, type Checkpoint } from '../../chunks';
+import { scaleCheckpoint, type Checkpoint } from '../../../values/task';
 import { parseRows, type ParsedRows } from '../parseRows';
 import type { ImportTable } from '../readTables';
 import { createClassifier, type SignRules } from './classifier';

@@ -1,6 +1,7 @@
+import { scaleCheckpoint, type Checkpoint } from '../../../values/task';
 import type { ReadContext } from '../../context';
 import { getJob } from '../../jobs/queries';
-import { forEachItem, scaleCheckpoint, type Checkpoint } from '../../chunks';
+import { forEachItem } from '../../chunks';
 import type { ParsedRow } from '../parseRows';
 import { createEmptyPlan, type ImportPlan } from '../plan';
 import { createJobResolver, type JobDefaults } from './jobResolver';

@@ -1,5 +1,6 @@
 import type { EntryType } from '../../../values/enums';
-import { forEachItem, type Checkpoint } from '../../chunks';
+import type { Checkpoint } from '../../../values/task';
+import { forEachItem } from '../../chunks';
 import { createFieldReader } from '../columns/fieldReader';
 import { getFieldHeader, hasAnyField } from '../columns/fields';
 import { getOrCreate, toKeyword } from '../keys';

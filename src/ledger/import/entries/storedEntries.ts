@@ -1,10 +1,12 @@
 import { and, count, desc, gt, isNotNull, sql } from 'drizzle-orm';
 import { isInList } from '../../../db/expressions';
 import { entries } from '../../../db/schema';
+import { toNameKey } from '../../../values/nameKey';
+import type { Checkpoint } from '../../../values/task';
 import type { ReadContext } from '../../context';
-import { forEachItem, type Checkpoint } from '../../chunks';
+import { forEachItem } from '../../chunks';
 import { forEachStoredRow } from '../forEachStoredRow';
-import { getOrCreate, joinKey, memoize, toNameKey } from '../keys';
+import { getOrCreate, joinKey, memoize } from '../keys';
 import type { ParsedRow } from '../parseRows';
 import type { ImportedEntry } from './rowParser';
 

@@ -1,10 +1,11 @@
 import { eq, gt } from 'drizzle-orm';
 import { clients, jobs, projects } from '../../../db/schema';
+import { toNameKey } from '../../../values/nameKey';
+import type { Checkpoint } from '../../../values/task';
 import type { ReadContext } from '../../context';
-import type { Checkpoint } from '../../chunks';
 import { forEachStoredClient } from '../clients/planClients';
 import { forEachStoredRow } from '../forEachStoredRow';
-import { getOrCreate, joinKey, toNameKey } from '../keys';
+import { getOrCreate, joinKey } from '../keys';
 
 /** Matches every name in a job key. A name key is lowercase, so it cannot equal this. */
 export const ANY_NAME = 'ANY';

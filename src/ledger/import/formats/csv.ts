@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Checkpoint } from '../../chunks';
+import type { Checkpoint } from '../../../values/task';
 import { ImportFileError } from '../fileErrors';
 import { memoize } from '../keys';
 import { appendRow, HEADER_SEARCH_ROW_COUNT, type Cell, type SourceRow } from './sheet';

@@ -1,6 +1,6 @@
 import { decode as decodeQuotedPrintable } from 'quoted-printable';
 import VCard from 'vcf';
-import type { Checkpoint } from '../../chunks';
+import type { Checkpoint } from '../../../values/task';
 import { assertSheetRowCount, VALUE_SEPARATOR, type SourceRow } from './sheet';
 import { decodeText } from './text';
 

@@ -1,5 +1,5 @@
 import { unzipSync, type UnzipFileInfo } from 'fflate';
-import { scaleCheckpoint, type Checkpoint } from '../../chunks';
+import { scaleCheckpoint, type Checkpoint } from '../../../values/task';
 import { ImportFileError, MAX_BYTE_COUNT } from '../fileErrors';
 import type { Sheet } from './sheet';
 import { decodeText } from './text';

@@ -1,4 +1,4 @@
-import type { Checkpoint } from '../../chunks';
+import type { Checkpoint } from '../../../values/task';
 import { decodeEntities, parseXml } from './xml';
 
 /** A workbook stores dates and times as numbers; only the cell's format tells them apart. */

@@ -1,5 +1,5 @@
 import { decode, Parser } from 'saxen';
-import type { Checkpoint } from '../../chunks';
+import type { Checkpoint } from '../../../values/task';
 import { ImportFileError } from '../fileErrors';
 
 const CHUNK_LENGTH = 16 * 1024;
