@@ -113,6 +113,7 @@ describe('clients', () => {
   test.each([
     ['the same number in another format', 'anna rossi,+39 333 1234567', 0],
     ['no number', 'Anna Rossi,', 0],
+    ['the same number in Arabic digits', 'Anna Rossi,٣٣٣ ١٢٣٤٥٦٧', 0],
     ['another number', 'Anna Rossi,333 7654321', 1],
   ])('compares a namesake with %s', async (_name, row, expectedNewCount) => {
     const { ledger } = await createTestLedger();

@@ -193,6 +193,30 @@ test.each([
     ],
     [['income', 12_000]],
   ],
+  [
+    'tax-inclusive invoice lines with decimal commas',
+    [
+      'ContactName;InvoiceNumber;InvoiceDate;Total;LineAmount;TaxAmount',
+      'Anna;1;2026-01-05;120,60;120,60;20,10',
+    ],
+    [['income', 12_060]],
+  ],
+  [
+    'tax-inclusive invoice lines with grouped digits',
+    [
+      'ContactName,InvoiceNumber,InvoiceDate,Total,LineAmount,TaxAmount',
+      'Anna,1,2026-01-05,"1,200.00","1,200.00",200.00',
+    ],
+    [['income', 120_000]],
+  ],
+  [
+    'an invoice line with a negative tax',
+    [
+      'ContactName,InvoiceNumber,InvoiceDate,Total,LineAmount,TaxAmount',
+      'Anna,1,2026-01-05,80.00,100.00,-20.00',
+    ],
+    [['income', 8000]],
+  ],
 ])('reads %s', async (_name, lines, expectedAmounts) => {
   expect(await readSignedAmounts(lines)).toEqual(expectedAmounts);
   expect((await readEntries(lines)).problems).toEqual([]);
@@ -294,4 +318,9 @@ test('gives an ambiguous "Bill" the type that the user chooses', async () => {
   expect(await readSignedAmounts(lines, { choices: { defaultType: 'income' } })).toEqual([
     ['income', 10_000],
   ]);
+});
+
+test('reports a negative tax that leaves no positive amount', async () => {
+  const lines = ['ContactName,InvoiceDate,LineAmount,TaxAmount', 'Anna,2026-01-05,20.00,-20.00'];
+  expect((await readEntries(lines)).problems).toEqual([[2, 'tax', 'notPositive']]);
 });

@@ -1,5 +1,6 @@
 import { gt } from 'drizzle-orm';
 import { clients } from '../../../db/schema';
+import { toAsciiDigits } from '../../../values/digits';
 import { toNameKey } from '../../../values/nameKey';
 import type { Checkpoint } from '../../../values/task';
 import type { ClientValues } from '../../clients/form';
@@ -32,7 +33,9 @@ export function forEachStoredClient(
 }
 
 function listContactKeys(nameKey: string, { phone, email }: Omit<StoredClient, 'id'>): string[] {
-  const phoneDigits = phone?.replace(/\P{Nd}/gu, '').slice(-COMPARED_PHONE_DIGIT_COUNT);
+  const phoneDigits = toAsciiDigits(phone ?? '')
+    .replace(/\D/g, '')
+    .slice(-COMPARED_PHONE_DIGIT_COUNT);
   return [phoneDigits, toNameKey(email)].flatMap((value) => (value ? joinKey(nameKey, value) : []));
 }
 

@@ -1,4 +1,5 @@
-import { splitSign } from '../entries/numberText';
+import type { DecimalMark } from '../../../values/decimal';
+import { inferDecimalMark, splitSign } from '../entries/numberText';
 import { createTypeReader, isCostType } from '../entries/typeNames';
 import { getCellText } from '../formats/sheet';
 import { toKeyword } from '../keys';
@@ -24,21 +25,37 @@ function hasBankTypeColumn(
   return hasDirection && !hasLedgerTypes && typeLabels.includes('unknown');
 }
 
+/** Returns a floating-point value, for comparison only. Without `decimalMark`, marks are grouping. */
+function parseApproximateNumber(text: string, decimalMark: DecimalMark | undefined): number {
+  const { unsignedText, isNegative } = splitSign(text);
+  const parts = decimalMark ? unsignedText.split(decimalMark, 2) : [unsignedText];
+  const magnitude = Number(parts.map((part) => part.replace(/\D/g, '')).join('.'));
+  return isNegative ? -magnitude : magnitude;
+}
+
 /** Whether the lines of the first taxed invoice add up to its total without the tax column. */
 function hasTaxInclusiveLines({ rows, headers }: SheetLayout, mapping: ColumnMapping): boolean {
-  const { readText } = createFieldReader(mapping);
   const totalIndex = headers.map(toKeyword).indexOf('total');
-  const taxedRow = rows.find((row) => Number(readText(row, 'tax')) > 0);
-  if (!taxedRow || totalIndex < 0) return false;
+  if (totalIndex < 0 || !hasAnyField(mapping, 'tax')) return false;
 
-  // Floating point is exact enough here: the sums are only compared, never stored.
-  const lines = rows.filter(
-    (row) => readText(row, 'reference') === readText(taxedRow, 'reference'),
-  );
-  const sumField = (field: ImportField) =>
-    lines.reduce((sum, row) => sum + Number(readText(row, field)), 0);
-  const invoiceTotal = Number(getCellText(taxedRow.cells[totalIndex]));
-  return Math.abs(invoiceTotal - sumField('amount')) < sumField('tax') / 2;
+  const { readText } = createFieldReader(mapping);
+  const lines = rows.map((row) => ({
+    reference: readText(row, 'reference'),
+    amount: readText(row, 'amount'),
+    tax: readText(row, 'tax'),
+    total: getCellText(row.cells[totalIndex]),
+  }));
+  const decimalMark = lines
+    .flatMap(({ amount, tax, total }) => [amount, tax, total].map(inferDecimalMark))
+    .find((mark) => mark === '.' || mark === ',');
+  const parseNumber = (text: string) => parseApproximateNumber(text, decimalMark);
+  const taxedLine = lines.find(({ tax }) => parseNumber(tax) > 0);
+  if (!taxedLine) return false;
+
+  const invoiceLines = lines.filter(({ reference }) => reference === taxedLine.reference);
+  const sumField = (field: 'amount' | 'tax') =>
+    invoiceLines.reduce((sum, line) => sum + parseNumber(line[field]), 0);
+  return Math.abs(parseNumber(taxedLine.total) - sumField('amount')) < sumField('tax') / 2;
 }
 
 /** In Italian and German statements "Valuta" is the value date, not the currency. */

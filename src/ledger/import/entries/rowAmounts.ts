@@ -31,6 +31,13 @@ async function hasNegativeDebits(table: ImportTable, checkpoint: Checkpoint): Pr
   return signSum < 0;
 }
 
+/** Tax is subtracted only if it is negative beside a plain positive amount, as withholding is. */
+function getSignedTax(netAmount: SignedNumber, tax: SignedNumber | null): number {
+  if (tax === null) return 0;
+  const isDeduction = tax.isNegative && !netAmount.isNegative && !netAmount.direction;
+  return isDeduction ? -tax.magnitude : tax.magnitude;
+}
+
 /** Combines a row's number columns into its amount and its quantity × unit cost. */
 export async function createAmountReader(
   table: ImportTable,
@@ -117,16 +124,18 @@ export async function createAmountReader(
   function readStoredAmounts(
     row: SourceRow,
     type: EntryType,
-    netAmount: number,
+    netAmount: SignedNumber,
   ): RowResult<Pricing & Pick<EntryValues, 'amountMinor'>> {
     const tax = columns.tax.readNumber(row);
     if (!tax.ok) return tax;
-    const amountMinor = toMinor(netAmount + (tax.value?.magnitude ?? 0));
+    const amountMinor = toMinor(netAmount.magnitude + getSignedTax(netAmount, tax.value));
+    if (amountMinor <= 0) return failRow('tax', { code: 'notPositive' });
     if (amountMinor > MAX_AMOUNT_MINOR) return failRow('tax', { code: 'lineTooLarge' });
-    const pricing = readPricing(row, type, netAmount);
+    const pricing = readPricing(row, type, netAmount.magnitude);
     if (!pricing.ok) return pricing;
 
-    const { quantityMilli, unitCostMinor } = amountMinor === netAmount ? pricing.value : NO_PRICING;
+    const { quantityMilli, unitCostMinor } =
+      amountMinor === netAmount.magnitude ? pricing.value : NO_PRICING;
     if (type === 'material' && quantityMilli === null) {
       return {
         ok: true,

@@ -94,7 +94,7 @@ export function createEntryRowParser(
       ? ({ type: 'payment', isRefund: false } as const)
       : classifier.classifyRow(typeLabel, amount.value);
 
-    const amounts = amountReader.readStoredAmounts(row, type, amount.value.magnitude);
+    const amounts = amountReader.readStoredAmounts(row, type, amount.value);
     if (!amounts.ok) return amounts;
     const texts = readTexts(row);
     if (!texts.ok) return texts;
