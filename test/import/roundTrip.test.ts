@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { exportRecords } from '../../src/ledger/export/exportRecords';
+import { MAX_BYTE_COUNT } from '../../src/ledger/import/fileErrors';
+import { changeCurrency } from '../../src/ledger/settings/currencyChange';
 import { UNBOUNDED_RANGE } from '../../src/values/period';
 import { addClient, addEntry, addJob, addProject, setPro } from '../support/records';
 import { createTestLedger, dumpRecords } from '../support/testLedger';
-import { importFile } from './support';
+import { importFile, readTables } from './support';
 
 async function exportFile({ ledger, ports }, dataset, dialect) {
   await setPro(ledger, true);
@@ -108,4 +110,48 @@ describe('the detailed entries file of the zip export', () => {
     const { ledger, bytes } = await importNamesakes();
     expect(await importFile(ledger, 'entries', bytes)).toMatchObject({ newRows: [], problems: [] });
   });
+});
+
+test('an amount that was rounded before a currency change is imported unchanged', async () => {
+  const source = await createTestLedger({ currencyCode: 'JPY' });
+  const jobId = await addJob(source.ledger, { clientId: await addClient(source.ledger) });
+  await addEntry(source.ledger, { jobId, type: 'material', quantity: '1.5', amount: '333' });
+  await source.ledger.write(changeCurrency, 'EUR');
+  const target = await createTestLedger({ currencyCode: 'EUR' });
+
+  await importFile(target.ledger, 'entries', await exportFile(source, 'entries', 'comma'));
+
+  expect((await dumpRecords(target.ledger)).entries).toMatchObject([
+    { quantity_milli: 1500, unit_cost_minor: 33_300, amount_minor: 50_000 },
+  ]);
+});
+
+describe.each(['comma', 'semicolon'])('the whole %s zip export', (dialect) => {
+  const client = { name: 'Rossi, Anna', phone: '+39 333 1234' };
+  const entry = { type: 'income', reference: 'CN-7' };
+
+  async function importZip(kind) {
+    const { ledger, ports } = await createTestLedger();
+    await setPro(ledger, true);
+    const jobId = await addJob(ledger, { clientId: await addClient(ledger, client) });
+    await addEntry(ledger, { jobId, amount: '12.50', isRefund: true, ...entry });
+    const request = { dataset: 'all', range: UNBOUNDED_RANGE, dialect };
+    const { path } = await exportRecords(ledger, ports, request);
+    const target = await createTestLedger();
+    await importFile(target.ledger, kind, readFileSync(path));
+    return dumpRecords(target.ledger);
+  }
+
+  test('is imported as entries', async () => {
+    expect((await importZip('entries')).entries).toMatchObject([{ ...entry, signed_minor: -1250 }]);
+  });
+
+  test('is imported as clients', async () => {
+    expect((await importZip('clients')).clients).toMatchObject([client]);
+  });
+});
+
+test('a zip export whose CSV file unpacks past the size limit is refused', async () => {
+  const bytes = zipSync({ 'clients.csv': new Uint8Array(MAX_BYTE_COUNT + 1) }, { level: 1 });
+  await expect(readTables('clients', bytes)).rejects.toMatchObject({ code: 'tooLarge' });
 });

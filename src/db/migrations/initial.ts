@@ -1,4 +1,4 @@
-// Written by hand: drizzle-kit generates neither STRICT tables nor triggers.
+// Plain SQL, because drizzle-kit generates neither STRICT tables nor triggers.
 // A released migration is immutable, so this file imports no constants.
 
 // `sequence` aliases the rowid: it survives VACUUM and orders records created in the same instant.

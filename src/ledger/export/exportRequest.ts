@@ -4,6 +4,9 @@ import type { CsvDialect } from './csvCells';
 export const EXPORT_DATASETS = ['entries', 'jobs', 'clients', 'all'] as const;
 export type ExportDataset = (typeof EXPORT_DATASETS)[number];
 
+/** The file of the zip export that each kind of import reads. */
+export const IMPORTABLE_FILE_NAMES = { clients: 'clients.csv', entries: 'entry-details.csv' };
+
 export interface ExportRequest {
   dataset: ExportDataset;
   range: DayRange;

@@ -15,6 +15,7 @@ import {
   PROJECT_COLUMNS,
 } from './csvColumns';
 import type { CsvTable } from './csvTable';
+import { IMPORTABLE_FILE_NAMES } from './exportRequest';
 
 const CLIENT_AND_PROJECT_JOINS = sql`
   cross join ${clients} on ${clients.id} = ${jobs.clientId}
@@ -54,7 +55,11 @@ export function defineExportTables(context: ReadContext, range: DayRange) {
 
   return {
     entries: { ...entryTable, fileName: 'entries.csv', columns: ENTRY_COLUMNS },
-    entryDetails: { ...entryTable, fileName: 'entry-details.csv', columns: ENTRY_DETAIL_COLUMNS },
+    entryDetails: {
+      ...entryTable,
+      fileName: IMPORTABLE_FILE_NAMES.entries,
+      columns: ENTRY_DETAIL_COLUMNS,
+    },
     jobs: {
       fileName: 'jobs.csv',
       source: jobs,
@@ -65,7 +70,7 @@ export function defineExportTables(context: ReadContext, range: DayRange) {
       columns: JOB_COLUMNS,
     },
     clients: {
-      fileName: 'clients.csv',
+      fileName: IMPORTABLE_FILE_NAMES.clients,
       source: clients,
       key: clients.sequence,
       orderBy: sql`${clients.nameRank}, ${clients.sequence}`,

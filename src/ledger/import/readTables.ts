@@ -4,6 +4,7 @@ import {
   type Checkpoint,
   type TaskOptions,
 } from '../../values/task';
+import { IMPORTABLE_FILE_NAMES } from '../export/exportRequest';
 import { ZIP_SIGNATURE } from '../zipFormat';
 import { listMissingFields, type ColumnMapping, type ImportKind } from './columns/fields';
 import { createHeaderMatcher, type HeaderMatcher } from './columns/headerMatcher';
@@ -13,6 +14,7 @@ import { readCsvRows } from './formats/csv';
 import { decodeText } from './formats/text';
 import { isVCardText, readVCardRows, VCARD_FIELDS } from './formats/vcard';
 import { readWorkbookSheets } from './formats/workbook';
+import { assertUnpackedSize, listZipEntries, unzipEntry } from './formats/zip';
 import {
   collectSamples,
   detectLayout,
@@ -37,6 +39,16 @@ const COMPOUND_FILE_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
 function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
+}
+
+/** Returns the CSV file for `kind` if `bytes` is this app's zip export, and null otherwise. */
+function extractExportedCsv(bytes: Uint8Array, kind: ImportKind): Uint8Array | null {
+  if (!hasSignature(bytes, ZIP_SIGNATURE)) return null;
+  const fileName = IMPORTABLE_FILE_NAMES[kind];
+  const entries = listZipEntries(bytes).filter(({ name }) => name === fileName);
+  if (entries.length === 0) return null;
+  assertUnpackedSize(entries);
+  return unzipEntry(bytes, fileName);
 }
 
 async function readLayouts(
@@ -89,8 +101,11 @@ export async function readImportTables(
   if (bytes.length > MAX_BYTE_COUNT) throw new ImportFileError('tooLarge');
   const checkpoint = createCheckpoint(taskOptions);
   const matchHeader = createHeaderMatcher(kind, vocabulary);
+  const content = extractExportedCsv(bytes, kind) ?? bytes;
+  await checkpoint(0);
+
   const tables: ImportTable[] = [];
-  for (const layout of await readLayouts(bytes, matchHeader, checkpoint)) {
+  for (const layout of await readLayouts(content, matchHeader, checkpoint)) {
     if (layout.format === 'vcard' && kind === 'entries')
       throw new ImportFileError('contactsAsEntries');
     if (layout.rows.length > MAX_ROW_COUNT) throw new ImportFileError('tooManyRows');

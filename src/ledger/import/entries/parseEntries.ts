@@ -59,7 +59,12 @@ export async function parseEntries(
     if (column.ambiguousSample) decimalQuestions.push({ field, sample: column.ambiguousSample });
   }
 
-  const amountReader = await createAmountReader(table, numberColumns, setupCheckpoint);
+  const amountReader = await createAmountReader(
+    table,
+    numberColumns,
+    currency.minorDigits,
+    setupCheckpoint,
+  );
   const classifier = createClassifier({
     ...(await detectSignRules(table, setupCheckpoint)),
     ...choices,

@@ -42,11 +42,14 @@ function getSignedTax(netAmount: SignedNumber, tax: SignedNumber | null): number
 export async function createAmountReader(
   table: ImportTable,
   columns: Record<NumberField, NumberColumn>,
+  minorDigits: number,
   checkpoint: Checkpoint,
 ) {
   const areDebitsNegative = await hasNegativeDebits(table, checkpoint);
   const hasHoursColumn = hasAnyField(table.mapping, 'hours');
   const isQuantityHourly = isOwnExport(table);
+  // After a currency change that added digits, a stored amount can be rounded to a whole unit.
+  const toleranceMinor = isOwnExport(table) ? 10 ** minorDigits / 2 : 0;
   const { readText } = createFieldReader(table.mapping);
   const getQuantityField = (row: SourceRow) => (readText(row, 'hours') ? 'hours' : 'quantity');
 
@@ -115,7 +118,8 @@ export async function createAmountReader(
     );
     const total =
       unitCostMinor <= MAX_AMOUNT_MINOR && calculateLineTotal(quantityMilli, unitCostMinor);
-    if (total && total.ok && total.value === amount)
+    const maxDifference = unitCost.value ? toleranceMinor : 0;
+    if (total && total.ok && Math.abs(total.value - amount) <= maxDifference)
       return { ok: true, value: { quantityMilli, unitCostMinor } };
     return unitCost.value ? failRow('amount', 'amountMismatch') : { ok: true, value: NO_PRICING };
   }

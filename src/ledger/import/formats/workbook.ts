@@ -1,32 +1,13 @@
-import { unzipSync, type UnzipFileInfo } from 'fflate';
 import { scaleCheckpoint, type Checkpoint } from '../../../values/task';
-import { ImportFileError, MAX_BYTE_COUNT } from '../fileErrors';
 import type { Sheet } from './sheet';
 import { decodeText } from './text';
 import { readFormatKinds } from './workbookStyles';
 import { readSharedStrings, readWorksheetRows } from './worksheet';
 import { decodeEntities, listElements } from './xml';
+import { assertUnpackedSize, listZipEntries, unzipEntry } from './zip';
 
 // read-excel-file needs Worker, which Hermes lacks, and parses a whole sheet in one blocking
 // call. Here fflate unzips, and saxen parses the XML in chunks.
-
-function unzipParts(bytes: Uint8Array, filter: (file: UnzipFileInfo) => boolean) {
-  try {
-    return unzipSync(bytes, { filter });
-  } catch {
-    throw new ImportFileError('unreadableWorkbook');
-  }
-}
-
-/** Reads only the zip directory. */
-function sumUnpackedBytes(bytes: Uint8Array): number {
-  let byteCount = 0;
-  unzipParts(bytes, (file) => {
-    byteCount += file.originalSize;
-    return false;
-  });
-  return byteCount;
-}
 
 /** `target` is relative to xl/, or absolute. */
 async function readPart(
@@ -35,8 +16,7 @@ async function readPart(
   checkpoint: Checkpoint,
 ): Promise<string> {
   const path = target.startsWith('/') ? target.slice(1) : `xl/${target}`;
-  const part = unzipParts(bytes, (file) => file.name === path)[path];
-  if (!part) throw new ImportFileError('unreadableWorkbook');
+  const part = unzipEntry(bytes, path);
   await checkpoint(0);
   return decodeText(part);
 }
@@ -46,7 +26,7 @@ export async function readWorkbookSheets(
   bytes: Uint8Array,
   checkpoint: Checkpoint,
 ): Promise<Sheet[]> {
-  if (sumUnpackedBytes(bytes) > MAX_BYTE_COUNT) throw new ImportFileError('tooLarge');
+  assertUnpackedSize(listZipEntries(bytes));
   const setupCheckpoint = scaleCheckpoint(checkpoint, 0, 0);
   const workbookXml = await readPart(bytes, 'workbook.xml', setupCheckpoint);
   const relationshipsXml = await readPart(bytes, '_rels/workbook.xml.rels', setupCheckpoint);
