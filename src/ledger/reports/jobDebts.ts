@@ -22,10 +22,7 @@ export interface JobDebt {
 }
 
 /** `signedMinor` is positive for a charge and negative for a refunded payment. */
-interface Debit {
-  date: Day;
-  signedMinor: number;
-}
+type Debit = [date: Day, signedMinor: number];
 
 type JobDebtRow = [jobSequence: number, clientId: string, balance: number, debitsJson: string];
 
@@ -37,17 +34,14 @@ export function isDebitOfJob(range: DayRange, jobId = sql`job_balances.id`): SQL
 }
 
 /** Orders charges before refunded payments, and each of them newest first. */
-function compareDebits(first: Debit, second: Debit): number {
-  return (
-    Math.sign(second.signedMinor) - Math.sign(first.signedMinor) ||
-    compareDays(second.date, first.date)
-  );
+function compareDebits([firstDate, firstMinor]: Debit, [secondDate, secondMinor]: Debit): number {
+  return Math.sign(secondMinor) - Math.sign(firstMinor) || compareDays(secondDate, firstDate);
 }
 
 function findOldestUnpaidDate(balance: number, debits: Debit[]): Day {
   let oldestDate: Day | undefined;
   let remainder = balance;
-  for (const { date, signedMinor } of debits.sort(compareDebits)) {
+  for (const [date, signedMinor] of debits.sort(compareDebits)) {
     if (remainder <= 0) break;
     if (oldestDate === undefined || date < oldestDate) oldestDate = date;
     remainder -= Math.abs(signedMinor);
@@ -64,7 +58,7 @@ export async function listJobDebts(
 ): Promise<JobDebt[]> {
   const rows = await db.values<JobDebtRow>(sql`
     select sequence, client_id, balance,
-      (select json_group_array(json_object('date', date, 'signedMinor', signed_minor))
+      (select json_group_array(json_array(date, signed_minor))
         from entries where ${isDebitOfJob({ from: null, to: asOf })})
     from ${selectJobBalances(asOf, jobCondition)} where balance > 0`);
   return rows.map(([jobSequence, clientId, balance, debitsJson]) => ({
