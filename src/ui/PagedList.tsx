@@ -19,8 +19,8 @@ interface PagedListProps<Row> extends Pick<
 // How far beyond the viewport rows are mounted, in dp.
 const DRAW_DISTANCE = 250;
 // The default of 2 takes a render and a layout pass for every two rows of the first viewport.
-const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
-// Otherwise a row inserted at the top would land above the viewport.
+export const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 12 };
+// Otherwise a row inserted at the top would be positioned above the viewport.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 function RowSeparator() {

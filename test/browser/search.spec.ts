@@ -42,3 +42,13 @@ test('a result shows the field that matched', async ({ app }) => {
 
   await expect(app.getByRole('button', 'Anna Rossi 055 123 4567')).toBeVisible();
 });
+
+test('a search without a match offers to add a client', async ({ app }) => {
+  await app.openWithLedger((ledger) => addClient(ledger));
+  await app.openTab('Search');
+  await app.getByRole('searchbox').fill('unknown');
+
+  await app.pressButton('Add a client');
+
+  await expect(app.getByRole('heading', 'New client')).toBeVisible();
+});

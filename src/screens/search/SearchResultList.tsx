@@ -6,6 +6,7 @@ import type { SearchGroup, SearchHit, SearchResults } from '../../ledger/search/
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { FIRST_RENDER_OPTIONS } from '../../ui/PagedList';
 import { SectionHeading } from '../../ui/SectionHeading';
 import { Text } from '../../ui/Text';
 import { layout, SPACING } from '../../ui/theme';
@@ -28,11 +29,10 @@ function flattenGroup(group: SearchGroup): ListItem[] {
 function SearchEmptyState({ hasQuery }: { hasQuery: boolean }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  if (hasQuery) return <EmptyState icon="magnify" message={t('search.noMatch')} />;
   return (
     <EmptyState
       icon="magnify"
-      message={t('search.empty')}
+      message={hasQuery ? t('search.noMatch') : t('search.empty')}
       action={{ label: t('clients.add'), onPress: () => navigation.navigate('ClientEditor', {}) }}
     />
   );
@@ -97,6 +97,7 @@ export function SearchResultList({
       renderItem={renderItem}
       ListHeaderComponent={!hasQuery && items.length > 0 ? recentHeading : null}
       ListEmptyComponent={<SearchEmptyState hasQuery={hasQuery} />}
+      overrideProps={FIRST_RENDER_OPTIONS}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
