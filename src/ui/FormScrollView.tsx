@@ -2,7 +2,7 @@ import { useRef, type RefObject } from 'react';
 import { ScrollView, TextInput, View, type ScrollViewProps } from 'react-native';
 import { useKeyboardTop } from '../hooks/useKeyboardTop';
 
-/** Room for the hint or error below a field. */
+/** Space for the hint or error below a field. */
 const FIELD_BOTTOM_MARGIN = 32;
 
 export interface FormScrollViewProps extends Pick<

@@ -5,7 +5,7 @@ import type { JobStatus } from '../values/enums';
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { badge: 8, field: 12, card: 16, dialog: 24 } as const;
 export const MIN_TARGET_SIZE = 48;
-/** Caps text that cannot scroll away, so that it leaves room for the content. */
+/** Caps text that cannot scroll away, so that it leaves space for the content. */
 export const MAX_PINNED_FONT_SCALE = 1.4;
 const MAX_CONTENT_WIDTH = 720;
 

@@ -53,7 +53,7 @@ interface ChoiceListProps<Row> {
   onCreate?: (name: string) => void;
 }
 
-/** The matches come before the row that adds a record, so that a duplicate is not made in haste. */
+/** The matches come before the row that adds a record, to prevent accidental duplicates. */
 export function ChoiceList<Row extends { id: string; name?: string }>({
   searchText,
   onCreate,

@@ -14,7 +14,7 @@ export const ROUTES = Object.entries({
   recovery: tourRecovery,
 });
 
-/** A short route, on an open ledger, through the screens with the least room for their text. */
+/** A short route, on an open ledger, through the screens with the least space for their text. */
 export async function tourDenseScreens(tour) {
   await tour.openTab('Dashboard');
   await tour.visitView('dashboard', 'chart.title.month');

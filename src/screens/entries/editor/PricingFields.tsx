@@ -28,7 +28,7 @@ export function PricingFields({
   const unitPriceLabel = type === 'material' ? t('entries.unitCost') : t('entries.hourlyRate');
   const quantityLabel = type === 'material' ? t('entries.quantity') : t('entries.hours');
 
-  // The quantity wraps to its own line if a long amount or a large font needs the room.
+  // The quantity wraps to its own line if a long amount or a large font needs the full width.
   const { fontScale } = useWindowDimensions();
   const typedWidth = amount.length * INPUT_FONT_SIZE * CHARACTER_WIDTH_RATIO + 2 * SPACING.lg;
   const amountWidth = Math.max(typedWidth, MIN_AMOUNT_WIDTH) * fontScale;
