@@ -10,6 +10,6 @@
   <body>
     <main id="app"></main>
     <aside id="panel" aria-label="Development panel" lang="en" dir="ltr"></aside>
-    <script type="module" src="./main.ts"></script>
+    <script type="module" src="./main.tsx"></script>
   </body>
 </html>
