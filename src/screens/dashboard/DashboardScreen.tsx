@@ -54,8 +54,8 @@ export function DashboardScreen() {
             <OutstandingCard dashboard={dashboard} />
             <TotalCards totals={dashboard.totals} period={period} />
             <BackupReminder />
+            <OpenWorkCard dashboard={dashboard} />
             <DeferredContent>
-              <OpenWorkCard dashboard={dashboard} />
               <DashboardChart
                 period={chartPeriod}
                 selectedRange={dashboard.range}

@@ -67,6 +67,7 @@ export const EntryFields = memo(function EntryFields({
       )}
       <JobField form={form} />
       <DescriptionField form={form} />
+      {/* In a new entry, the keyboard covers these fields. */}
       <DeferredContent>
         <CategoryField form={form} />
         <DateField control={control} name="date" label={t('common.date')} />
