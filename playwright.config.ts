@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/browser/support/findChromium';
 
@@ -7,7 +8,7 @@ const vite = 'vite --config dev/vite.config.mts --logLevel error';
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 8),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

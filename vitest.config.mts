@@ -5,6 +5,7 @@ export default defineConfig({
     include: ['test/**/*.test.ts'],
     exclude: ['test/phone/**'],
     setupFiles: ['test/support/setupProperties.ts'],
+    maxWorkers: '100%',
     testTimeout: 120_000,
   },
 });
