@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
-import { I18nManager } from 'react-native';
 import { FeedbackProvider } from '../ui/feedback/FeedbackProvider';
+import { LAYOUT_DIRECTION } from '../ui/layoutDirection';
 import { useAppTheme, type AppTheme } from '../ui/theme';
 
 function toNavigationTheme({ dark, colors }: AppTheme): Theme {
@@ -26,7 +26,7 @@ export function NavigationRoot({ children }: { children: ReactNode }) {
   return (
     <NavigationContainer
       theme={navigationTheme}
-      direction={I18nManager.isRTL ? 'rtl' : 'ltr'}
+      direction={LAYOUT_DIRECTION}
       documentTitle={{ enabled: false }}
     >
       <FeedbackProvider>{children}</FeedbackProvider>

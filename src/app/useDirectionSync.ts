@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { I18nManager } from 'react-native';
 import { useLocalization, usePorts } from '../hooks/contexts';
 import { useFeedback } from '../hooks/useFeedback';
+import { LAYOUT_DIRECTION } from '../ui/layoutDirection';
 
 /** Stores the language's direction, and offers a restart if the running layout has the other one. */
 export function useDirectionSync(): void {
@@ -22,6 +22,6 @@ export function useDirectionSync(): void {
 
   useEffect(() => {
     device.setLayoutDirection(direction);
-    if ((direction === 'rtl') !== I18nManager.getConstants().isRTL) void offerRestart();
+    if (direction !== LAYOUT_DIRECTION) void offerRestart();
   }, [device, direction]);
 }
