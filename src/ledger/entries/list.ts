@@ -5,6 +5,21 @@ import { matchesEntryFilter, type EntryFilter } from './filter';
 
 const NEWEST_FIRST = [desc(entries.date), desc(entries.sequence)];
 
+/** What a list row or a shared document shows of an entry. Requires joins to jobs and clients. */
+export const ENTRY_LINE_COLUMNS = {
+  date: entries.date,
+  type: entries.type,
+  isRefund: entries.isRefund,
+  signedMinor: entries.signedMinor,
+  description: entries.description,
+  category: entries.category,
+  reference: entries.reference,
+  quantityMilli: entries.quantityMilli,
+  unitCostMinor: entries.unitCostMinor,
+  jobTitle: jobs.title,
+  clientName: clients.name,
+};
+
 export type EntryListItem = Awaited<ReturnType<typeof listEntries>>[number];
 
 export async function listEntries(
@@ -26,20 +41,10 @@ export async function listEntries(
     .where(eq(photoRefs.entryId, entries.id));
   return db
     .select({
+      ...ENTRY_LINE_COLUMNS,
       id: entries.id,
       jobId: entries.jobId,
-      type: entries.type,
-      isRefund: entries.isRefund,
-      signedMinor: entries.signedMinor,
-      date: entries.date,
-      description: entries.description,
-      category: entries.category,
-      reference: entries.reference,
-      quantityMilli: entries.quantityMilli,
-      unitCostMinor: entries.unitCostMinor,
       hasReceipt: exists(receipts).mapWith(Boolean),
-      jobTitle: jobs.title,
-      clientName: clients.name,
     })
     .from(entries)
     .innerJoin(jobs, eq(jobs.id, entries.jobId))

@@ -5,6 +5,7 @@ import { subtractMinor, sumMinor, ZERO_MINOR, type Minor } from '../../values/mo
 import { createCheckpoint, type TaskOptions } from '../../values/task';
 import type { ReadContext } from '../context';
 import { matchesEntryFilter, type EntryFilter } from '../entries/filter';
+import { ENTRY_LINE_COLUMNS } from '../entries/list';
 import { selectKeys, splitIntoChunks, type RowKey } from '../export/chunkedRead';
 
 export const PREVIEW_LINE_LIMIT = 100;
@@ -32,19 +33,7 @@ function buildKeyQuery(context: ReadContext, filter: EntryFilter) {
 
 async function readLines({ db }: ReadContext, keys: RowKey[], openingBalance: Minor) {
   const rows = await db
-    .select({
-      date: entries.date,
-      type: entries.type,
-      isRefund: entries.isRefund,
-      signedMinor: entries.signedMinor,
-      description: entries.description,
-      category: entries.category,
-      reference: entries.reference,
-      quantityMilli: entries.quantityMilli,
-      unitCostMinor: entries.unitCostMinor,
-      jobTitle: jobs.title,
-      clientName: clients.name,
-    })
+    .select(ENTRY_LINE_COLUMNS)
     .from(entries)
     .innerJoin(jobs, eq(jobs.id, entries.jobId))
     .innerJoin(clients, eq(clients.id, jobs.clientId))
