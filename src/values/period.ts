@@ -21,9 +21,19 @@ export interface DayRange {
   to: Day | null;
 }
 
+export interface BoundedRange extends DayRange {
+  from: Day;
+  to: Day;
+}
+
 export const UNBOUNDED_RANGE: DayRange = { from: null, to: null };
 
-function spanMonths(year: number, month: number, monthCount: number, firstDay = 1): DayRange {
+export function spanMonths(
+  year: number,
+  month: number,
+  monthCount: number,
+  firstDay = 1,
+): BoundedRange {
   return {
     from: createDay(year, month, firstDay),
     to: createDay(year, month + monthCount, firstDay - 1),

@@ -1,9 +1,9 @@
 import { max, min, sql } from 'drizzle-orm';
 import { isWithinRange, sumStoredTotals } from '../../db/expressions';
 import { dailyTotals } from '../../db/schema';
-import { createDay, splitDay, type Day } from '../../values/day';
+import { splitDay, type Day } from '../../values/day';
 import { ZERO_MINOR, type Minor } from '../../values/money';
-import type { DayRange } from '../../values/period';
+import { spanMonths, type BoundedRange, type DayRange } from '../../values/period';
 import { calculateCosts, type Totals } from '../../values/totals';
 import type { ReadContext } from '../context';
 
@@ -12,11 +12,6 @@ const MAX_MONTH_BUCKETS = 18;
 
 export const CHART_SERIES = ['income', 'costs', 'payment'] as const;
 export type ChartSeries = (typeof CHART_SERIES)[number];
-
-interface BoundedRange {
-  from: Day;
-  to: Day;
-}
 
 export interface ChartBucket extends Record<ChartSeries, Minor> {
   range: BoundedRange;
@@ -37,11 +32,11 @@ function toMonthIndex(day: Day): number {
 function getMonthRange(monthIndex: number): BoundedRange {
   const year = Math.floor(monthIndex / MONTHS_PER_YEAR);
   const month = (monthIndex % MONTHS_PER_YEAR) + 1;
-  return { from: createDay(year, month, 1), to: createDay(year, month + 1, 0) };
+  return spanMonths(year, month, 1);
 }
 
 function getYearRange(year: number): BoundedRange {
-  return { from: createDay(year, 1, 1), to: createDay(year, 12, 31) };
+  return spanMonths(year, 1, MONTHS_PER_YEAR);
 }
 
 function intersectRanges(range: BoundedRange, { from, to }: DayRange): BoundedRange {
