@@ -7,7 +7,6 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       // Results go stale only on a commit. gcTime 0 keeps an editor from opening on a cached row.
       queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
